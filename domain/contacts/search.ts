@@ -1,0 +1,45 @@
+import { phoneSpellings } from '@/domain/core/phone';
+import { fold, tidyLine } from '@/domain/core/text';
+
+const MAX_KEY_LENGTH = 40;
+const MAX_NAME_WORDS = 8;
+const SUBSCRIBER_DIGITS = 7;
+const LAST_DIGITS = 4;
+
+interface Searchable {
+  name: string;
+  phone: string | null;
+  email: string | null;
+}
+
+/** Letters and digits only, so that "O'Neil", "o neil" and "(415) 555" need no special cases. */
+function squeeze(text: string): string[] {
+  return [...fold(text).replace(/[^\p{L}\p{N}]/gu, '')].slice(0, MAX_KEY_LENGTH);
+}
+
+function prefixesOf(text: string): string[] {
+  const characters = squeeze(text);
+  return characters.map((_, index) => characters.slice(0, index + 1).join(''));
+}
+
+/** Every start of the name from any word on, of the email, and of the phone however spelled. */
+export function searchKeysOf({ name, phone, email }: Searchable): string[] {
+  const words = name.split(/[\s'’-]+/).slice(0, MAX_NAME_WORDS);
+  const texts = [
+    ...words.map((_, index) => words.slice(index).join('')),
+    [...words.slice(-1), ...words.slice(0, -1)].join(''),
+    email ?? '',
+    ...(phone
+      ? [...phoneSpellings(phone), phone.slice(-SUBSCRIBER_DIGITS), phone.slice(-LAST_DIGITS)]
+      : []),
+  ];
+  return [...new Set(texts.flatMap(prefixesOf))];
+}
+
+/** The one key to look up for what was typed into a search field, or null if nothing was. */
+export function searchKeyFor(typed: string): string | null {
+  const withoutDiallingHints = tidyLine(typed)
+    .replace(/^00(?=[1-9][\d\s().-]{5})/, '')
+    .replace('(0)', '');
+  return squeeze(withoutDiallingHints).join('') || null;
+}

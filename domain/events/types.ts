@@ -1,0 +1,5 @@
+import type { Draft } from '@/domain/drafts/types';
+
+export interface EventCollections {
+  events: Draft;
+}

@@ -1,0 +1,3 @@
+import type { CallableList } from '@/domain/core/callable';
+
+export const pageCallables = {} as const satisfies CallableList;

@@ -1,0 +1,3 @@
+import type { CallableList } from '@/domain/core/callable';
+
+export const reviewCallables = {} as const satisfies CallableList;

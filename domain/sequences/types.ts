@@ -1,0 +1,5 @@
+import type { Draft } from '@/domain/drafts/types';
+
+export interface SequenceCollections {
+  sequences: Draft;
+}
