@@ -1,0 +1,70 @@
+import type { DocumentData } from 'firebase-admin/firestore';
+
+import { Changes } from './changes';
+import { read, type Ref } from './documents';
+import type { Server } from './server';
+import { inTurn } from './turns';
+
+export interface Decision<Counts, Result> {
+  result: Result;
+  /** Left out when the counter stays as it is. */
+  counts?: Counts;
+  /** Committed together with the counter, and only if the counter has not moved. */
+  changes?: Changes;
+}
+
+type Decide<Counts, Result> = (counts: Counts | null) => Decision<Counts, Result>;
+
+interface Group {
+  deciders: Decide<DocumentData, unknown>[];
+  results: Promise<unknown[]>;
+}
+
+const MAX_GROUP_SIZE = 50;
+const waitingGroups = new Map<string, Group>();
+
+async function commitGroup(server: Server, ref: Ref<DocumentData>, deciders: Group['deciders']) {
+  const seen = await read(ref).finally(() => {
+    if (waitingGroups.get(ref.path)?.deciders === deciders) waitingGroups.delete(ref.path);
+  });
+  const changes = new Changes();
+  let counts = seen.data() ?? null;
+  let hasWrites = false;
+  const results = [];
+  for (const decide of deciders) {
+    const decision = decide(counts);
+    counts = decision.counts ?? counts;
+    hasWrites ||= Boolean(decision.counts ?? decision.changes);
+    if (decision.changes) changes.include(decision.changes);
+    results.push(decision.result);
+  }
+  if (hasWrites && counts) changes.setSeen(seen, counts);
+  await changes.commit(server);
+  return results;
+}
+
+function groupToJoin(server: Server, ref: Ref<DocumentData>): Group {
+  const waiting = waitingGroups.get(ref.path);
+  if (waiting && waiting.deciders.length < MAX_GROUP_SIZE) return waiting;
+  const deciders: Group['deciders'] = [];
+  const group = { deciders, results: inTurn(ref.path, () => commitGroup(server, ref, deciders)) };
+  waitingGroups.set(ref.path, group);
+  return group;
+}
+
+/**
+ * Decides on a shared counter, such as seats or a day's sends, exactly and without locks. Callers
+ * in one process line up and share one read and one commit, so a crowd costs little more than one.
+ *
+ * `decide` must not throw. A commit that loses to another process rejects with a conflict, so call
+ * this inside `retryOnConflict`, together with the reads that the decision rests on.
+ */
+export async function withCounter<Counts extends DocumentData, Result>(
+  server: Server,
+  ref: Ref<Counts>,
+  decide: Decide<Counts, Result>,
+): Promise<Result> {
+  const group = groupToJoin(server, ref as Ref<DocumentData>);
+  const place = group.deciders.push((counts) => decide(counts as Counts | null)) - 1;
+  return (await group.results)[place] as Result;
+}

@@ -1,0 +1,59 @@
+import { ImapFlow } from 'imapflow';
+import { boolean, number, object, string, type InferType } from 'yup';
+
+import { SECOND } from '@/domain/core/time';
+
+import { logFailure } from '../core/log';
+
+const MAX_EMAILS_PER_READ = 200;
+const MAX_EMAIL_BYTES = 36 * 1024 * 1024;
+
+export const imapConfigSchema = object({
+  host: string().required(),
+  port: number().required(),
+  user: string().required(),
+  password: string().required(),
+  tls: boolean().default(true),
+});
+
+/** A place in the mailbox. UIDs mean nothing once the server changes its UIDVALIDITY. */
+export interface MailboxPosition {
+  uidValidity: string;
+  uid: number;
+}
+
+export function createMailbox(config: InferType<typeof imapConfigSchema>) {
+  return {
+    /** The emails that came after `position`, oldest first. They are left unread. */
+    async *readAfter(position: MailboxPosition | null) {
+      const client = new ImapFlow({
+        host: config.host,
+        port: config.port,
+        secure: config.tls,
+        auth: { user: config.user, pass: config.password },
+        connectionTimeout: 10 * SECOND,
+        greetingTimeout: 10 * SECOND,
+        socketTimeout: 30 * SECOND,
+        disableAutoIdle: true,
+        logger: false,
+      });
+      client.on('error', (error) => logFailure('The mailbox connection broke', error));
+      try {
+        await client.connect();
+        const inbox = await client.mailboxOpen('INBOX', { readOnly: true });
+        const uidValidity = String(inbox.uidValidity);
+        const lastUid = position?.uidValidity === uidValidity ? position.uid : 0;
+        const found = await client.search({ uid: `${lastUid + 1}:*` }, { uid: true });
+        // "N:*" always matches the newest email, even when its UID is below N.
+        const uids = (found || []).filter((uid) => uid > lastUid).sort((a, b) => a - b);
+        for (const uid of uids.slice(0, MAX_EMAILS_PER_READ)) {
+          const query = { source: { maxLength: MAX_EMAIL_BYTES } };
+          const email = await client.fetchOne(String(uid), query, { uid: true });
+          if (email && email.source) yield { position: { uidValidity, uid }, raw: email.source };
+        }
+      } finally {
+        client.close();
+      }
+    },
+  };
+}

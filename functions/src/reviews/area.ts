@@ -1,0 +1,7 @@
+import type { reviewCallables } from '@/domain/reviews/callables';
+
+import type { Area } from '../core/area';
+
+export const reviewsArea: Area<typeof reviewCallables> = {
+  handlers: {},
+};

@@ -1,0 +1,17 @@
+import type { workspaceCallables } from '@/domain/workspaces/callables';
+
+import type { Area } from '../core/area';
+import { getChannelStates, setEmailSender, updateBusiness } from './business';
+import { chooseBusinessNumber, listFreeNumbers } from './businessNumber';
+import { createWorkspace } from './createWorkspace';
+
+export const workspacesArea: Area<typeof workspaceCallables> = {
+  handlers: {
+    createWorkspace,
+    updateBusiness,
+    getChannelStates,
+    setEmailSender,
+    listFreeNumbers,
+    chooseBusinessNumber,
+  },
+};

@@ -1,0 +1,20 @@
+import type { Workspace } from '@/domain/workspaces/types';
+
+/** What a public page or an email shows of the business behind it. */
+export interface Business {
+  name: string;
+  color: string;
+  logoUrl: string | null;
+  postalAddress: string;
+  privacyUrl: string | null;
+}
+
+export function imageUrlOf(publicUrl: string, workspaceSlug: string, imageId: string): string {
+  return `${publicUrl}/i/${workspaceSlug}/${imageId}.jpg`;
+}
+
+export function businessOf(workspace: Workspace, publicUrl: string): Business {
+  const { name, slug, brand, postalAddress, privacyUrl } = workspace;
+  const logoUrl = brand.logoImageId && imageUrlOf(publicUrl, slug, brand.logoImageId);
+  return { name, color: brand.color, logoUrl, postalAddress, privacyUrl };
+}
