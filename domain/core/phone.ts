@@ -1,4 +1,8 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+import {
+  formatIncompletePhoneNumber,
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js';
 
 import { tidyLine } from './text';
 
@@ -18,6 +22,10 @@ export function formatPhone(e164: string, homeCountry: string): string {
   if (!phone) return e164;
   const isAtHome = countriesOfPhone(e164).includes(homeCountry);
   return isAtHome ? phone.formatNational() : phone.formatInternational();
+}
+
+export function formatWhileTyping(typed: string, country: string): string {
+  return formatIncompletePhoneNumber(typed, isSupportedCountry(country) ? country : undefined);
 }
 
 /** The number's country, or each that shares its calling code when the number does not tell. */

@@ -5,12 +5,6 @@ export function isTimeZone(name: string): boolean {
   return Boolean(getTimezone(name));
 }
 
-/** Devices still report retired names such as Asia/Calcutta. */
-export function currentZoneName(name: string): string {
-  const zone = getTimezone(name);
-  return zone?.deprecated && zone.aliasOf ? zone.aliasOf : name;
-}
-
 /** "New York" for America/New_York. */
 export function zoneCity(name: string): string {
   return name.slice(name.lastIndexOf('/') + 1).replaceAll('_', ' ');
@@ -31,9 +25,13 @@ export function countryChoices() {
     .sort((a, b) => (a.label < b.label ? -1 : 1));
 }
 
+const CITY_ZONE =
+  /^(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)\//;
+
+/** Aliases are listed too, since someone in Oslo would not look under Berlin. */
 export function zoneChoices() {
-  return Object.values(getAllTimezones())
-    .filter((zone) => zone.countries.length > 0 || zone.name === 'Etc/UTC')
+  return Object.values(getAllTimezones({ deprecated: true }))
+    .filter((zone) => CITY_ZONE.test(zone.name) || zone.name === 'UTC')
     .map((zone) => ({
       value: String(zone.name),
       label: zoneCity(zone.name),

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Column, Text, Wordmark } from '@/components/ui';
+import { space } from '@/constants/theme';
+import { makeStyles } from '@/hooks/core/useTheme';
+
+interface Props {
+  title: string;
+  text: string;
+  children: ReactNode;
+}
+
+/** The frame of the screens that come before a workspace. */
+export function WelcomeFrame({ title, text, children }: Props) {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={space.xxl}
+      keyboardShouldPersistTaps="handled"
+      style={styles.screen}
+      contentContainerStyle={[
+        styles.content,
+        { paddingTop: top + space.xl, paddingBottom: bottom + space.xl },
+      ]}
+    >
+      <Column gap="xl" style={styles.column}>
+        <Wordmark />
+        <Column gap="sm">
+          <Text variant="display" role="heading">
+            {title}
+          </Text>
+          <Text color="muted">{text}</Text>
+        </Column>
+        {children}
+      </Column>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const useStyles = makeStyles((palette) => ({
+  screen: { flex: 1, backgroundColor: palette.card },
+  content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.xl },
+  column: { alignSelf: 'center', width: '100%', maxWidth: 440 },
+}));

@@ -1,0 +1,3 @@
+export type CallRoutes = {
+  Dialer: { contactId?: string };
+};

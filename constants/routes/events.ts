@@ -1,0 +1,3 @@
+export type EventRoutes = {
+  EventDetail: { eventId: string };
+};

@@ -1,0 +1,6 @@
+export type PageRoutes = {
+  PageDetail: { pageId: string };
+  PageEditor: { pageId: string };
+  Submission: { submissionId: string };
+  BrandSettings: undefined;
+};

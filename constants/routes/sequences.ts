@@ -1,0 +1,4 @@
+export type SequenceRoutes = {
+  SequenceDetail: { sequenceId: string };
+  SequenceEditor: { sequenceId: string };
+};

@@ -1,0 +1,3 @@
+export type SocialRoutes = {
+  SocialAccountDetail: { accountId: string };
+};

@@ -1,0 +1,3 @@
+export type TaskRoutes = {
+  TaskForm: { taskId?: string; contactId?: string };
+};

@@ -1,0 +1,3 @@
+import type { Softphone } from '@/services/device/softphone';
+
+export const softphone: Softphone = {};

@@ -1,0 +1,72 @@
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+
+import type { Unwatch, Watcher } from '@/services/documents';
+import { describeError } from '@/services/errors';
+import { answerSaved, selectSaved } from '@/store/savedCopy';
+
+import { useAppDispatch, useAppSelector, useIsOnline } from './useStore';
+
+export interface Loadable<Value> {
+  /** Undefined until there is an answer or a saved copy. Null means that it does not exist. */
+  value: Value | undefined;
+  error: string | null;
+  retry: () => void;
+}
+
+export interface Source<Value> {
+  /** Names the answer in the saved copy. Null asks for nothing. */
+  key: string | null;
+  watch: (watcher: Watcher<Value>) => Unwatch;
+  /** A new value asks again, while the old answer stays on screen. */
+  version?: unknown;
+  /** The part of an answer that is worth saving. */
+  trim?: (value: Value) => Value;
+}
+
+/** The server's latest answer, and until it comes, the one that was saved last time. */
+export function useLive<Value>({ key, watch, version, trim }: Source<Value>): Loadable<Value> {
+  const dispatch = useAppDispatch();
+  const isOnline = useIsOnline();
+  const [answer, setAnswer] = useState<{ key: string; value: Value } | null>(null);
+  const [failure, setFailure] = useState<{ key: string; error: string } | null>(null);
+  const [attempt, setAttempt] = useState(0);
+  const live = answer?.key === key ? answer.value : undefined;
+  const saved = useAppSelector((state) => (live === undefined ? selectSaved(state, key) : null));
+
+  const start = useEffectEvent((currentKey: string) =>
+    watch({
+      onValue: (value) => {
+        setAnswer({ key: currentKey, value });
+        setFailure(null);
+        dispatch(answerSaved({ key: currentKey, value: trim ? trim(value) : value }));
+      },
+      onError: (error) => setFailure({ key: currentKey, error: describeError(error) }),
+    }),
+  );
+  useEffect(() => (key && isOnline ? start(key) : undefined), [key, version, attempt, isOnline]);
+
+  const retry = useCallback(() => {
+    setFailure(null);
+    setAttempt((count) => count + 1);
+  }, []);
+
+  return {
+    value: live === undefined ? (saved as Value | undefined) : live,
+    error: failure?.key === key && isOnline ? failure.error : null,
+    retry,
+  };
+}
+
+/** Lets `useLive` wait for one answer instead of listening. */
+export function once<Value>(ask: () => Promise<Value>): Source<Value>['watch'] {
+  return ({ onValue, onError }) => {
+    let isWanted = true;
+    ask().then(
+      (value) => isWanted && onValue(value),
+      (error: unknown) => isWanted && onError(error),
+    );
+    return () => {
+      isWanted = false;
+    };
+  };
+}

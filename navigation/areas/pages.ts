@@ -1,0 +1,3 @@
+import type { NavigationArea } from '../area';
+
+export const pagesNavigation: NavigationArea = { lists: {}, screens: {} };

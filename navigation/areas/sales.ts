@@ -1,0 +1,3 @@
+import type { NavigationArea } from '../area';
+
+export const salesNavigation: NavigationArea = { lists: {}, screens: {} };

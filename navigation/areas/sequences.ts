@@ -1,0 +1,3 @@
+import type { NavigationArea } from '../area';
+
+export const sequencesNavigation: NavigationArea = { lists: {}, screens: {} };

@@ -1,0 +1,3 @@
+import type { NavigationArea } from '../area';
+
+export const settingsNavigation: NavigationArea = { lists: {}, screens: {} };

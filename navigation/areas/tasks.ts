@@ -1,0 +1,3 @@
+import type { NavigationArea } from '../area';
+
+export const tasksNavigation: NavigationArea = { lists: {}, screens: {} };
