@@ -1,0 +1,3 @@
+import type { Demo } from './core/demo';
+
+export async function seedSales(_demo: Demo) {}
