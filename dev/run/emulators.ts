@@ -41,7 +41,12 @@ export function startEmulators(emulators: Emulator[], { isOnLan = false } = {}) 
       // Out of Ctrl-C's reach: a second signal would make the CLI quit and leave Java running.
       detached: true,
       stdio: ['ignore', 'pipe', 'pipe'],
-      env: { ...process.env, FUNCTIONS_DISCOVERY_TIMEOUT: '30' },
+      env: {
+        ...process.env,
+        FUNCTIONS_DISCOVERY_TIMEOUT: '30',
+        // The CLI otherwise lists the functions through a server that can outlive it.
+        FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
+      },
     },
   );
 
