@@ -1,4 +1,4 @@
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { space, type Space } from '@/constants/theme';
 import { usePalette } from '@/hooks/core/useTheme';
@@ -10,7 +10,8 @@ interface ColumnProps extends ViewProps {
 
 export function Column({ gap = 'md', fill, style, ...rest }: ColumnProps) {
   const spacing = { gap: gap === 'none' ? 0 : space[gap] };
-  return <View {...rest} style={[spacing, fill && { flex: 1, minWidth: 0 }, style]} />;
+  const flex = fill && { flex: 1, minWidth: 0 };
+  return <View {...rest} style={StyleSheet.flatten([spacing, flex, style])} />;
 }
 
 interface RowProps extends ColumnProps {

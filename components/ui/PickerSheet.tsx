@@ -25,13 +25,11 @@ export interface PickerSheetProps<Value> {
   footer?: ReactNode;
 }
 
-/** Choose one of a list, which gains a search field when it is long. Picking closes it. */
-export function PickerSheet<Value>(props: PickerSheetProps<Value>) {
-  const { title, options, value, onPick, onClose, source, emptyTitle, footer } = props;
-  const [typed, setTyped] = useState('');
-  const search = props.search ?? { value: typed, onChange: setTyped };
-  const hasSearch = props.search !== undefined || options.length > MAX_WITHOUT_SEARCH;
-  const wanted = fold(tidyLine(typed));
+// A component of its own, because text kept above the sheet's portal reaches its field too late.
+function Choices<Value>(props: PickerSheetProps<Value> & { hasSearch: boolean }) {
+  const { options, value, onPick, onClose, source, search, emptyTitle, hasSearch } = props;
+  const [typed, setTyped] = useState(search?.value ?? '');
+  const wanted = search ? '' : fold(tidyLine(typed));
   const shown = options.filter(({ label, detail = '' }) =>
     fold(`${label} ${detail}`).includes(wanted),
   );
@@ -41,10 +39,15 @@ export function PickerSheet<Value>(props: PickerSheetProps<Value>) {
     if (wanted) source?.loadMore();
   }, [wanted, source]);
 
-  const nothing = search.value ? 'Nothing matches' : (emptyTitle ?? 'Nothing to choose yet');
+  function type(text: string) {
+    setTyped(text);
+    search?.onChange(text);
+  }
+
+  const nothing = typed ? 'Nothing matches' : (emptyTitle ?? 'Nothing to choose yet');
   return (
-    <Sheet title={title} onClose={onClose} scroll={false} tall={hasSearch} footer={footer}>
-      {hasSearch && <SearchField label="Search" {...search} />}
+    <>
+      {hasSearch && <SearchField label="Search" value={typed} onChange={type} />}
       <FlatList
         data={shown}
         keyExtractor={(_, index) => String(index)}
@@ -69,6 +72,17 @@ export function PickerSheet<Value>(props: PickerSheetProps<Value>) {
           />
         )}
       />
+    </>
+  );
+}
+
+/** Choose one of a list, which gains a search field when it is long. Picking closes it. */
+export function PickerSheet<Value>(props: PickerSheetProps<Value>) {
+  const { title, options, search, onClose, footer } = props;
+  const hasSearch = search !== undefined || options.length > MAX_WITHOUT_SEARCH;
+  return (
+    <Sheet title={title} onClose={onClose} scroll={false} tall={hasSearch} footer={footer}>
+      <Choices {...props} hasSearch={hasSearch} />
     </Sheet>
   );
 }

@@ -117,7 +117,7 @@ const useStyles = makeStyles((palette) => ({
     maxWidth: size.column,
     paddingHorizontal: space.lg,
   },
-  toolbar: { paddingTop: space.md },
+  toolbar: { paddingTop: space.md, paddingBottom: space.xs },
   scrollContent: { flexGrow: 1, gap: space.md, paddingTop: space.lg },
   footer: {
     paddingTop: space.md,

@@ -26,7 +26,7 @@ export function countryChoices() {
 }
 
 const CITY_ZONE =
-  /^(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)\//;
+  /^(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)\/.*[a-z]$/;
 
 /** Aliases are listed too, since someone in Oslo would not look under Berlin. */
 export function zoneChoices() {

@@ -1,0 +1,29 @@
+import { PickerSheet } from '@/components/ui';
+import { tidyLine } from '@/domain/core/text';
+import type { CopyKind, CopyTemplate } from '@/domain/templates/types';
+import { useTemplateList } from '@/hooks/useTemplates';
+
+interface Props {
+  kind: CopyKind;
+  /** Gets the template with its merge fields still to be filled. */
+  onPick: (template: CopyTemplate) => void;
+  onClose: () => void;
+}
+
+export function TemplatePicker({ kind, onPick, onClose }: Props) {
+  const templates = useTemplateList(kind);
+  const options = (templates.value ?? []).map((template) => ({
+    value: template,
+    label: template.name,
+    detail: tidyLine(template.body),
+  }));
+  return (
+    <PickerSheet
+      title="Insert a template"
+      source={templates}
+      options={options}
+      onPick={onPick}
+      onClose={onClose}
+    />
+  );
+}
