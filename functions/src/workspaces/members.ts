@@ -7,7 +7,7 @@ import {
   type Role,
 } from '@/domain/workspaces/types';
 
-import { collection, collectionAt, doc, exists, read, readList } from '../core/documents';
+import { collection, collectionAt, doc, exists, read, readData, readList } from '../core/documents';
 import type { Server, SignedInCaller, Tenant } from '../core/server';
 
 export function accountDoc(server: Server, uid: string) {
@@ -42,4 +42,15 @@ export function ownersQuery(tenant: Tenant) {
 
 export function readOwners(tenant: Tenant): Promise<Member[]> {
   return readList(ownersQuery(tenant));
+}
+
+/** The first of these people who is still on the team, or else an Owner. */
+export async function firstActiveOrOwner(tenant: Tenant, memberIds: (string | null)[]) {
+  for (const memberId of memberIds) {
+    const member = memberId ? await readData(doc(tenant, 'members', memberId)) : null;
+    if (member?.status === 'active') return member;
+  }
+  const [owner] = await readList(ownersQuery(tenant).limit(1));
+  if (!owner) throw new Error(`Workspace ${tenant.workspace.id} has no owner`);
+  return owner;
 }
