@@ -25,9 +25,13 @@ export function addDays(day: Day, count: number): Day {
   return new Date(Date.parse(day) + count * DAY).toISOString().slice(0, 10);
 }
 
-/** The instant at which the clocks in `zone` show `clock` on `day`. */
+/** The instant at which the clocks in `zone` show `clock` on `day`, or an hour on if they skip it. */
 export function instantAt(day: Day, zone: string, clock = '00:00'): Instant {
-  return fromZonedTime(`${day}T${clock}:00`, zone).getTime();
+  const wanted = `${day}T${clock}`;
+  const instant = fromZonedTime(`${wanted}:00`, zone).getTime();
+  const isSkipped =
+    !Number.isNaN(instant) && formatIn(instant, zone, "yyyy-MM-dd'T'HH:mm") < wanted;
+  return isSkipped ? instant + HOUR : instant;
 }
 
 export function startOfNextDay(instant: Instant, zone: string): Instant {

@@ -35,8 +35,11 @@ export interface EventOrigin {
   label: string;
   eventId: string;
   registrationId: string;
-  /** For a reminder, the start that it speaks of. */
-  remindsOfStart: Instant | null;
+  /** The versions of the event and the registration that it speaks of. */
+  eventVersion: number;
+  registrationVersion: number;
+  /** After this it would mislead, as a reminder does once the event has begun. */
+  usefulUntil: Instant;
 }
 
 /** Why a message was sent. This decides its share of the daily limit and its last-moment checks. */

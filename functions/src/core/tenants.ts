@@ -35,14 +35,19 @@ export async function findTenant(server: Server, workspaceId: string): Promise<T
 // A slug never changes hands, even after its workspace is deleted, so this cannot go stale.
 const workspaceIdsByUrl = new LRUCache<string, string>({ max: 5000 });
 
-export async function findTenantBySlug(server: Server, slug: string): Promise<Tenant | null> {
+export async function findWorkspaceId(server: Server, slug: string): Promise<string | null> {
   if (!isId(slug)) return null;
   const ref = workspaceSlugs(server).doc(slug.toLowerCase());
   const url = `${server.settings.publicUrl}/${ref.id}`;
   const workspaceId = workspaceIdsByUrl.get(url) ?? (await readData(ref))?.workspaceId;
   if (!workspaceId) return null;
   workspaceIdsByUrl.set(url, workspaceId);
-  return findTenant(server, workspaceId);
+  return workspaceId;
+}
+
+export async function findTenantBySlug(server: Server, slug: string): Promise<Tenant | null> {
+  const workspaceId = await findWorkspaceId(server, slug);
+  return workspaceId ? findTenant(server, workspaceId) : null;
 }
 
 export async function findTenantByNumber(server: Server, e164: string): Promise<Tenant | null> {

@@ -1,10 +1,11 @@
 import type { Arrival } from '@/domain/contacts/arrival';
 import type { Contact } from '@/domain/contacts/types';
 import type { Day, Instant } from '@/domain/core/time';
+import { addressOn } from '@/domain/messages/reachability';
 import type { SendChannel } from '@/domain/messages/types';
 
 import type { Changes } from '../core/changes';
-import { docIn, privateCollection, read, type Seen } from '../core/documents';
+import { doc, docIn, privateCollection, read, readData, type Seen } from '../core/documents';
 import type { Tenant } from '../core/server';
 import { idFrom } from '../core/tokens';
 
@@ -89,5 +90,28 @@ export function flagsOf(
 export function claimAddresses(changes: Changes, contactId: string, addresses: Address[]) {
   for (const address of addresses) {
     if (address.record.contactId === null) changeAddress(changes, address, { contactId });
+  }
+}
+
+/** Who holds this address, and the key of their main one: a merge can leave a contact with two. */
+export async function readHolder(tenant: Tenant, { channel, record, seen }: Address) {
+  const contact = record.contactId
+    ? await readData(doc(tenant, 'contacts', record.contactId))
+    : null;
+  if (!contact) return null;
+  const main = addressOn(channel, contact);
+  return { contact, mainKey: main ? addressKey(tenant, channel, main) : seen.id };
+}
+
+export async function markBounced(
+  tenant: Tenant,
+  changes: Changes,
+  address: Address,
+  hasBounced: boolean,
+) {
+  changeAddress(changes, address, { hasBounced });
+  const holder = await readHolder(tenant, address);
+  if (holder?.mainKey === address.seen.id) {
+    changes.update(doc(tenant, 'contacts', holder.contact.id), { emailBounced: hasBounced });
   }
 }

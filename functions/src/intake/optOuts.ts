@@ -3,10 +3,16 @@ import type { Instant } from '@/domain/core/time';
 
 import { logActivity } from '../contacts/activities';
 import type { Changes } from '../core/changes';
-import { doc, readData } from '../core/documents';
+import { doc } from '../core/documents';
 import type { Tenant } from '../core/server';
 import { signalSequences } from '../sequences/signals';
-import { changeAddress, type Address, type AddressRecord } from './addresses';
+import {
+  changeAddress,
+  readAddressByKey,
+  readHolder,
+  type Address,
+  type AddressRecord,
+} from './addresses';
 
 async function applyOptOut(
   tenant: Tenant,
@@ -18,14 +24,19 @@ async function applyOptOut(
   const { channel, record } = address;
   const isOut = patch.optedOutBy !== null;
   changeAddress(changes, address, patch);
-  if (!record.contactId || isOut === (record.optedOutBy !== null)) return;
+  const holder = await readHolder(tenant, address);
+  if (!holder || isOut === (record.optedOutBy !== null)) return;
 
-  const ref = doc(tenant, 'contacts', record.contactId);
-  const contact = await readData(ref);
-  if (!contact) return;
+  const { contact, mainKey } = holder;
+  if (mainKey !== address.seen.id) {
+    // A no from their second address covers the main one too, but a yes does not.
+    const main = await readAddressByKey(tenant, channel, mainKey);
+    if (isOut) await applyOptOut(tenant, changes, main, patch, detail);
+    return;
+  }
   const flag = channel === 'sms' ? { smsOptOut: isOut } : { emailOptOut: isOut };
   const what = channel === 'sms' ? 'texts' : 'email';
-  changes.update(ref, flag);
+  changes.update(doc(tenant, 'contacts', contact.id), flag);
   logActivity(tenant, changes, {
     contactId: contact.id,
     kind: 'contact',

@@ -1,6 +1,6 @@
 import type { Request } from 'express';
 import { Webhook } from 'standardwebhooks';
-import { object, string, type AnySchema, type InferType } from 'yup';
+import { date, mixed, object, string, type AnySchema, type InferType } from 'yup';
 
 import { parseInput } from '@/domain/core/fields';
 import { Refusal } from '@/domain/core/refusal';
@@ -19,6 +19,12 @@ export const gatewayConfigSchema = object({
 });
 
 export type GatewayConfig = InferType<typeof gatewayConfigSchema>;
+
+export const envelopeSchema = object({
+  type: string().required(),
+  timestamp: date().required(),
+  data: mixed().required(),
+});
 
 const problemSchema = object({ error: string().required() }).required();
 

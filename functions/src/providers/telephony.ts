@@ -1,9 +1,9 @@
 import type { Request } from 'express';
-import { array, date, mixed, number, object, string } from 'yup';
+import { array, number, object, string } from 'yup';
 
 import { choiceField, parseInput } from '@/domain/core/fields';
 
-import { createGateway, type GatewayConfig } from './gateway';
+import { createGateway, envelopeSchema, type GatewayConfig } from './gateway';
 
 export const TELEPHONY = 'The phone service';
 
@@ -12,12 +12,6 @@ export function e164Field() {
     .required()
     .matches(/^\+[1-9]\d{3,14}$/, '${path} must be an E.164 number');
 }
-
-const envelopeSchema = object({
-  type: string().required(),
-  timestamp: date().required(),
-  data: mixed().required(),
-});
 
 const receivedSchema = object({
   id: string().required().max(200),

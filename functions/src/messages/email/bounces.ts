@@ -2,9 +2,8 @@ import { EMAIL_BOUNCED } from '@/domain/messages/reachability';
 import { isForward } from '@/domain/messages/sending';
 
 import { atomically } from '../../core/changes';
-import { doc } from '../../core/documents';
 import type { Server } from '../../core/server';
-import { changeAddress, readAddress } from '../../intake/addresses';
+import { markBounced, readAddress } from '../../intake/addresses';
 import { applyOutcome } from '../outbound/status';
 import { findSentEmail } from './addressing';
 import type { ReadEmail } from './readEmail';
@@ -21,8 +20,6 @@ export function recordBounce(server: Server, bounce: NonNullable<ReadEmail['boun
     if (!bounce.isAddressDead) return;
 
     const address = await readAddress(tenant, 'email', seen.data().address);
-    const { contactId } = address.record;
-    changeAddress(changes, address, { hasBounced: true });
-    if (contactId) changes.update(doc(tenant, 'contacts', contactId), { emailBounced: true });
+    await markBounced(tenant, changes, address, true);
   });
 }

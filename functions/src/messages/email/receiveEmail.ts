@@ -2,7 +2,7 @@ import { atomically, type Changes } from '../../core/changes';
 import { doc } from '../../core/documents';
 import type { Server, Tenant } from '../../core/server';
 import { idFrom } from '../../core/tokens';
-import { changeAddress, readAddress } from '../../intake/addresses';
+import { markBounced, readAddress } from '../../intake/addresses';
 import { receiveMessage } from '../inbound/receive';
 import { findSentEmail, findTenantsAddressed } from './addressing';
 import { recordBounce } from './bounces';
@@ -42,10 +42,7 @@ async function fileEmail(
     changes.update(doc(tenant, 'conversations', contact.id), { lastEmail });
   }
   // They write from it, so the address works again.
-  if (isKnown && address.record.hasBounced) {
-    changeAddress(changes, address, { hasBounced: false });
-    changes.update(doc(tenant, 'contacts', contact.id), { emailBounced: false });
-  }
+  if (isKnown && address.record.hasBounced) await markBounced(tenant, changes, address, false);
 }
 
 /** Files one raw email from the mailbox. Filing it again changes nothing. */

@@ -8,6 +8,7 @@ import { drainDue } from '../../core/dueWork';
 import type { Server, Tenant } from '../../core/server';
 import { inTurn } from '../../core/turns';
 import { ProviderError } from '../../providers/providerError';
+import { continueAfterStep } from '../../sequences/stepMessages';
 import { sendOnMessenger } from '../../social/sendOnMessenger';
 import { sendEmail } from '../email/sendEmail';
 import { sendText } from '../texts/sendText';
@@ -31,6 +32,7 @@ async function handOver(tenant: Tenant, message: OutboundMessage): Promise<Outco
 async function claimSendAndRecord(tenant: Tenant, ref: Ref<OutboundMessage>) {
   const message = await claim(tenant, ref);
   if (message) await recordOutcome(tenant, ref, message.attempt, await handOver(tenant, message));
+  if (message?.origin.kind === 'step') await continueAfterStep(tenant, message.origin);
 }
 
 async function readTypedLine(tenant: Tenant, { contactId, channel }: OutboundMessage) {
