@@ -26,7 +26,12 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    // Lets a call go on while the screen is locked.
+    infoPlist: { UIBackgroundModes: ['audio'] },
+  },
   android: {
     package: APP_ID,
     // The saved copy holds customers' details, which should not leave the device in a backup.
@@ -63,7 +68,6 @@ const config: ExpoConfig = {
       { cameraPermission: REASONS.camera, microphonePermission: REASONS.microphone },
     ],
     'expo-localization',
-    'expo-video',
     'expo-web-browser',
   ],
 };

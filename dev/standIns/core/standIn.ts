@@ -21,7 +21,7 @@ export interface StandInContext {
    * Posts to a path of the public site, and rejects unless the site accepts it. Never await this
    * while answering the server: the Functions emulator runs one request at a time. Use `later`.
    */
-  postWebhook: (path: string, request: RequestInit) => Promise<void>;
+  postWebhook: (path: string, request: RequestInit) => Promise<string>;
   /** Does something after a delay, unless the stand-ins have been stopped by then. */
   later: (milliseconds: number, work: () => unknown) => void;
 }

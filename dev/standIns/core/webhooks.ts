@@ -6,7 +6,7 @@ export function postWithRetries(url: string, request: RequestInit, retries: numb
     async () => {
       const response = await fetch(url, { ...request, method: 'POST' });
       const answer = await response.text();
-      if (response.ok) return;
+      if (response.ok) return answer;
       const problem = `${url} answered ${response.status}: ${answer}`;
       const mayRecover = response.status >= 500 || response.status === 429;
       throw mayRecover ? new Error(problem) : new AbortError(problem);
