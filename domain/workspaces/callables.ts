@@ -23,6 +23,10 @@ export const businessSchema = newWorkspaceSchema.shape({ postalAddress: paragrap
 
 export const emailSenderSchema = object({ senderName: lineField(80) });
 
+export const workspaceDeletionSchema = object({
+  name: lineField(80).required('Type the business name to confirm'),
+});
+
 export const workspaceCallables = {
   createWorkspace: {
     access: 'signedIn',
@@ -38,4 +42,5 @@ export const workspaceCallables = {
     input: object({ number: phoneField().required('Choose a number') }),
     output: returns(),
   },
+  deleteWorkspace: { access: 'owner', input: workspaceDeletionSchema, output: returns() },
 } as const satisfies CallableList;

@@ -4,6 +4,7 @@ import type { Area } from '../core/area';
 import { getChannelStates, setEmailSender, updateBusiness } from './business';
 import { chooseBusinessNumber, listFreeNumbers } from './businessNumber';
 import { createWorkspace } from './createWorkspace';
+import { deleteWorkspace, eraseDeletedWorkspaces } from './deleteWorkspace';
 
 export const workspacesArea: Area<typeof workspaceCallables> = {
   handlers: {
@@ -13,5 +14,7 @@ export const workspacesArea: Area<typeof workspaceCallables> = {
     setEmailSender,
     listFreeNumbers,
     chooseBusinessNumber,
+    deleteWorkspace,
   },
+  minuteJobs: [eraseDeletedWorkspaces],
 };

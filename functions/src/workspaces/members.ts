@@ -10,8 +10,12 @@ import {
 import { collection, collectionAt, doc, exists, read, readData, readList } from '../core/documents';
 import type { Server, SignedInCaller, Tenant } from '../core/server';
 
+export function accounts(server: Server) {
+  return collectionAt<Account>(server, 'users');
+}
+
 export function accountDoc(server: Server, uid: string) {
-  return collectionAt<Account>(server, 'users').doc(uid);
+  return accounts(server).doc(uid);
 }
 
 export function newMember({ user, now }: SignedInCaller, role: Role): Member {
