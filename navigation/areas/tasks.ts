@@ -1,3 +1,9 @@
+import { TaskFormScreen } from '@/app/tasks/TaskFormScreen';
+import { TaskListScreen } from '@/app/tasks/TaskListScreen';
+
 import type { NavigationArea } from '../area';
 
-export const tasksNavigation: NavigationArea = { lists: {}, screens: {} };
+export const tasksNavigation: NavigationArea = {
+  lists: { tasks: TaskListScreen },
+  screens: { TaskForm: { component: TaskFormScreen } },
+};

@@ -1,0 +1,41 @@
+import { Fact } from '@/components/settings/Fact';
+import { OwnForwardingCard } from '@/components/settings/OwnForwardingCard';
+import { Button, Card, FormScreen, SectionHeading, SwitchField, TextField } from '@/components/ui';
+import { useSession } from '@/hooks/core/useSession';
+import { useDeleteAccount, useProfileForm } from '@/hooks/useProfile';
+
+export function ProfileScreen() {
+  const { member } = useSession();
+  const form = useProfileForm();
+  const deleteAccount = useDeleteAccount();
+  return (
+    <FormScreen title="Profile" form={form} saveLabel="Save profile">
+      <TextField
+        label="Display name"
+        kind="name"
+        hint="Your teammates see it, and it signs your messages."
+        {...form.field('displayName')}
+      />
+      <Card>
+        <SwitchField
+          label="Reply alerts"
+          hint="Get an email when a customer writes in one of your conversations."
+          {...form.field('replyAlerts')}
+        />
+      </Card>
+      <SectionHeading title="Calls" />
+      <OwnForwardingCard />
+      <SectionHeading title="Account" />
+      <Card>
+        <Fact label="Signed in with Google as" value={member.email} />
+        <Button
+          kind="danger"
+          label="Delete account"
+          busy={deleteAccount.isRunning}
+          onPress={deleteAccount.run}
+          compact
+        />
+      </Card>
+    </FormScreen>
+  );
+}

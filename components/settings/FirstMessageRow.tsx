@@ -1,0 +1,17 @@
+import { LinkRow } from '@/components/ui';
+import { useNavigator } from '@/hooks/core/useNavigator';
+import { useHasNoMessages } from '@/hooks/useSettings';
+
+/** A new workspace's next step. It goes away with the first message. */
+export function FirstMessageRow() {
+  const { open } = useNavigator();
+  if (!useHasNoMessages()) return null;
+  return (
+    <LinkRow
+      icon="paper-plane-outline"
+      title="Send your first message"
+      detail="Add a contact, or yourself, and write to them"
+      onPress={() => open('ContactForm', {})}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { Button, Card, Column, Pill, Row, Text } from '@/components/ui';
+import type { Task } from '@/domain/tasks/types';
+import { useNavigator } from '@/hooks/core/useNavigator';
+import { useMemberName } from '@/hooks/useMembers';
+import { useMarkTask } from '@/hooks/useTasks';
+
+import { PriorityPill, TaskFacts } from './TaskFacts';
+
+/** A task as it is saved, with the steps for getting it done. */
+export function TaskCard({ task }: { task: Task }) {
+  const { contactId, done } = task;
+  const { open } = useNavigator();
+  const mark = useMarkTask(task);
+  const authorName = useMemberName(task.authorId);
+  const author = task.sequenceName === null ? authorName : 'a sequence';
+  return (
+    <Card>
+      <Column gap="none">
+        <Row align="flex-start">
+          <Text variant="heading" fill>
+            {task.title}
+          </Text>
+          {done ? <Pill label="Done" tone="green" /> : <PriorityPill task={task} />}
+        </Row>
+        {author ? (
+          <Text variant="small" color="muted">
+            Added by {author}
+          </Text>
+        ) : null}
+      </Column>
+      <TaskFacts task={task} showsAssignee />
+      {(mark !== null || contactId !== null) && (
+        <Row wrap>
+          {mark && (
+            <Button
+              kind="secondary"
+              icon={done ? 'arrow-undo-outline' : 'checkmark'}
+              label={done ? 'Reopen' : 'Mark done'}
+              onPress={() => mark(!done)}
+              compact
+              fill
+            />
+          )}
+          {contactId !== null && (
+            <Button
+              kind="secondary"
+              icon="person-outline"
+              label="Open contact"
+              onPress={() => open('ContactDetail', { contactId })}
+              compact
+              fill
+            />
+          )}
+        </Row>
+      )}
+    </Card>
+  );
+}
