@@ -44,6 +44,7 @@ export function newContact(id: string, arrival: Arrival, country: string, now: I
     email,
     messengerId,
     lastMessengerAt: null,
+    otherAddresses: [],
     tags: arrival.tags ?? [],
     stage: 'lead',
     source: arrival.source,
@@ -85,7 +86,7 @@ export function afterArrival(contact: Contact, arrival: Arrival): Contact {
     tags: [...new Set([...contact.tags, ...(arrival.tags ?? [])])].slice(0, MAX_TAGS),
     trafficSource: contact.trafficSource ?? arrival.trafficSource ?? null,
     smsConsent: consentAfter(contact, phone, arrival),
-    searchKeys: searchKeysOf({ name, phone, email }),
+    searchKeys: searchKeysOf({ ...contact, name, phone, email }),
     deletedAt: null,
   };
 }

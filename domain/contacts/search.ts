@@ -1,6 +1,8 @@
 import { phoneSpellings } from '@/domain/core/phone';
 import { fold, tidyLine } from '@/domain/core/text';
 
+import type { ContactAddress } from './types';
+
 const MAX_KEY_LENGTH = 40;
 const MAX_NAME_WORDS = 8;
 const SUBSCRIBER_DIGITS = 7;
@@ -10,6 +12,7 @@ interface Searchable {
   name: string;
   phone: string | null;
   email: string | null;
+  otherAddresses?: ContactAddress[];
 }
 
 /** Letters and digits only, so that "O'Neil", "o neil" and "(415) 555" need no special cases. */
@@ -22,16 +25,21 @@ function prefixesOf(text: string): string[] {
   return characters.map((_, index) => characters.slice(0, index + 1).join(''));
 }
 
-/** Every start of the name from any word on, of the email, and of the phone however spelled. */
-export function searchKeysOf({ name, phone, email }: Searchable): string[] {
+function spellingsOf({ channel, value }: ContactAddress): string[] {
+  if (channel === 'messenger') return [];
+  if (channel === 'email') return [value];
+  return [...phoneSpellings(value), value.slice(-SUBSCRIBER_DIGITS), value.slice(-LAST_DIGITS)];
+}
+
+/** Every start of the name from any word on, of each email, and of each phone however spelled. */
+export function searchKeysOf({ name, phone, email, otherAddresses = [] }: Searchable): string[] {
   const words = name.split(/[\s'’-]+/).slice(0, MAX_NAME_WORDS);
   const texts = [
     ...words.map((_, index) => words.slice(index).join('')),
     [...words.slice(-1), ...words.slice(0, -1)].join(''),
     email ?? '',
-    ...(phone
-      ? [...phoneSpellings(phone), phone.slice(-SUBSCRIBER_DIGITS), phone.slice(-LAST_DIGITS)]
-      : []),
+    ...(phone ? spellingsOf({ channel: 'sms', value: phone }) : []),
+    ...otherAddresses.flatMap(spellingsOf),
   ];
   return [...new Set(texts.flatMap(prefixesOf))];
 }

@@ -1,4 +1,5 @@
-import type { Instant } from '@/domain/core/time';
+import { DAY, type Instant } from '@/domain/core/time';
+import type { SendChannel } from '@/domain/messages/types';
 
 export const STAGES = ['lead', 'qualified', 'customer', 'lost'] as const;
 export type Stage = (typeof STAGES)[number];
@@ -12,7 +13,20 @@ export const STAGE_LABELS: Record<Stage, string> = {
 export const TEXT_CONSENTS = ['given', 'declined', 'notAsked'] as const;
 export type TextConsent = (typeof TEXT_CONSENTS)[number];
 
+export const TEXT_CONSENT_LABELS: Record<TextConsent, string> = {
+  given: 'Given',
+  declined: 'Declined',
+  notAsked: 'Not asked',
+};
+
 export const MAX_NAME_LENGTH = 120;
+
+export const TIME_UNTIL_PURGE = 30 * DAY;
+
+export interface ContactAddress {
+  channel: SendChannel;
+  value: string;
+}
 
 export interface Contact {
   id: string;
@@ -24,6 +38,8 @@ export interface Contact {
   messengerId: string | null;
   /** When they last wrote on Messenger, which opens Meta's 24-hour window. */
   lastMessengerAt: Instant | null;
+  /** Kept from merges. What comes from them is filed here, but nothing is sent to them. */
+  otherAddresses: ContactAddress[];
   tags: string[];
   stage: Stage;
   source: string;

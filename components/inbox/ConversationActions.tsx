@@ -1,0 +1,56 @@
+import { useState } from 'react';
+
+import { MemberPicker } from '@/components/team/MemberField';
+import { IconButton, MenuButton } from '@/components/ui';
+import { SECTIONS } from '@/constants/sections';
+import type { Contact } from '@/domain/contacts/types';
+import { useNavigator } from '@/hooks/core/useNavigator';
+import { useIsOnline } from '@/hooks/core/useStore';
+
+interface Props {
+  contact: Contact;
+  assigneeId: string | null;
+  onAssign: (memberId: string | null) => unknown;
+}
+
+export function ConversationActions({ contact, assigneeId, onAssign }: Props) {
+  const contactId = contact.id;
+  const { open } = useNavigator();
+  const isOnline = useIsOnline();
+  const [isAssigning, setIsAssigning] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon="person-circle-outline"
+        label="Open contact"
+        onPress={() => open('ContactDetail', { contactId })}
+      />
+      <MenuButton
+        label="Conversation actions"
+        actions={[
+          { label: 'Assign', icon: 'person-add-outline', onPress: () => setIsAssigning(true) },
+          {
+            label: 'Create task',
+            icon: SECTIONS.tasks.icon,
+            onPress: () => open('TaskForm', { contactId }),
+          },
+          contact.phone !== null && {
+            label: 'Call',
+            icon: SECTIONS.calls.icon,
+            disabled: !isOnline,
+            onPress: () => open('Dialer', { contactId }),
+          },
+        ]}
+      />
+      {isAssigning && (
+        <MemberPicker
+          title="Assign to"
+          value={assigneeId}
+          nobody={{ label: 'Nobody', onPick: () => onAssign(null) }}
+          onPick={onAssign}
+          onClose={() => setIsAssigning(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,110 @@
+import { useState } from 'react';
+
+import type { Contact } from '@/domain/contacts/types';
+import { countOf } from '@/domain/core/text';
+import { whyBlocked } from '@/domain/messages/reachability';
+import {
+  CHANNEL_LABELS,
+  MAX_BODY_LENGTH,
+  MAX_SUBJECT_LENGTH,
+  SEND_CHANNELS,
+  type Conversation,
+  type SendChannel,
+} from '@/domain/messages/types';
+import type { MergeValues } from '@/domain/sequences/mergeFields';
+import { newId } from '@/services/ids';
+
+import { useNow } from './core/useFormat';
+import { useKeptText } from './core/useKeptState';
+import { useOutbox } from './core/useOutbox';
+import { useSession } from './core/useSession';
+import { useDeployment } from './useDeployment';
+import { useMergeFields } from './useMergeFields';
+
+/** A conversation has no page or event, so a template's fields for them are left to the writer. */
+const BLANKS = {
+  page_link: '[page link]',
+  event_time: '[event time]',
+  event_place: '[event place]',
+  event_link: '[ticket link]',
+} satisfies MergeValues;
+
+/** Why each channel cannot reach the contact, or null where it can. */
+export type ChannelBlocks = Record<SendChannel, string | null>;
+
+export interface ComposerTarget {
+  contact: Contact;
+  conversation: Conversation | null | undefined;
+  /** The channel that the person came here to write on. */
+  wanted?: SendChannel;
+}
+
+function useChannelBlocks(contact: Contact): ChannelBlocks {
+  const { workspace } = useSession();
+  const now = useNow();
+  const noMailServer = useDeployment()?.email === null ? 'Not connected' : null;
+  const why = (channel: SendChannel) => whyBlocked(channel, contact, workspace, now);
+  return { sms: why('sms'), email: why('email') ?? noMailServer, messenger: why('messenger') };
+}
+
+/** The channel that the conversation is on if it is open, or else the first that is. */
+function suggestChannel({ contact, conversation }: ComposerTarget, blocks: ChannelBlocks) {
+  const open = SEND_CHANNELS.filter((channel) => blocks[channel] === null);
+  const current = open.find((channel) => channel === conversation?.channel);
+  return current ?? open[0] ?? (contact.phone ? 'sms' : 'email');
+}
+
+function findProblem(channel: SendChannel, subject: string, body: string): string | null {
+  const blank = Object.values(BLANKS).find((each) => `${subject} ${body}`.includes(each));
+  if (blank) return `Replace ${blank} before sending`;
+  const excess = body.length - MAX_BODY_LENGTH[channel];
+  if (excess <= 0) return null;
+  return `${countOf(excess, 'character')} too long for ${CHANNEL_LABELS[channel]}`;
+}
+
+export function useComposer(target: ComposerTarget) {
+  const contactId = target.contact.id;
+  const outbox = useOutbox('sendMessage');
+  const blocks = useChannelBlocks(target.contact);
+  const fill = useMergeFields(target.contact);
+  const [body, keepBody] = useKeptText(`message ${contactId}`);
+  const [subject, setSubject] = useKeptText(`subject ${contactId}`);
+  // Words stay on the channel that they were typed for, whatever arrives meanwhile.
+  const [typedFor, setTypedFor] = useKeptText(`channel ${contactId}`);
+  const [chosen, setChosen] = useState(target.wanted);
+  const channel =
+    chosen ?? SEND_CHANNELS.find((each) => each === typedFor) ?? suggestChannel(target, blocks);
+
+  const content = { channel, subject: channel === 'email' ? subject : '', body: body.trim() };
+  const problem = findProblem(channel, content.subject, content.body);
+
+  function setBody(typed: string) {
+    keepBody(typed);
+    setTypedFor(typed && channel);
+  }
+
+  return {
+    channel,
+    blocks,
+    body,
+    subject,
+    problem,
+    canSend: content.body !== '' && problem === null && blocks[channel] === null,
+    setBody,
+    setSubject,
+    switchTo(other: SendChannel) {
+      setChosen(other);
+      setTypedFor(body && other);
+    },
+    insertTemplate(template: { subject: string; body: string }) {
+      setBody([content.body, fill(template.body, BLANKS)].filter(Boolean).join('\n\n'));
+      if (!subject) setSubject(fill(template.subject, BLANKS).slice(0, MAX_SUBJECT_LENGTH));
+    },
+    send() {
+      const messageId = newId();
+      outbox.queue({ id: messageId, lane: contactId, input: { messageId, contactId, ...content } });
+      setBody('');
+      setSubject('');
+    },
+  };
+}
