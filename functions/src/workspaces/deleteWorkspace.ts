@@ -1,21 +1,22 @@
 import type { InputOf } from '@/domain/callables';
 import { Refusal } from '@/domain/core/refusal';
 import { fold } from '@/domain/core/text';
-import { MINUTE, SECOND, type Instant } from '@/domain/core/time';
+import { DAY, MINUTE, SECOND, type Instant } from '@/domain/core/time';
 import type { Workspace } from '@/domain/workspaces/types';
 
 import { atomically } from '../core/changes';
-import { collectionAt } from '../core/documents';
+import { collectionAt, type Found } from '../core/documents';
 import { logFailure } from '../core/log';
-import type { Caller, Server, Tenant } from '../core/server';
+import type { Caller, Server } from '../core/server';
 import { workspaceDoc } from '../core/tenants';
-import { eraseContents, freeMembers, releaseNumbers, removeSignposts } from './erasure';
+import { eraseContents, freeMembers, leaveProviders, removeSignposts } from './erasure';
 import { accountDoc } from './members';
 
 /** Stands in for a deleted workspace until nothing of it is left. */
 interface Deletion {
   id: string;
   workspace: Workspace;
+  hasLeftProviders: boolean;
   createdAt: Instant;
 }
 
@@ -24,6 +25,7 @@ const DELETIONS_PER_RUN = 20;
 const TIME_BUDGET = 15 * SECOND;
 // A function that began before the deletion can still write to the workspace for this long.
 const SETTLING_TIME = 10 * MINUTE;
+const WAIT_FOR_PROVIDERS = DAY;
 
 function deletions(server: Server) {
   return collectionAt<Deletion>(server, 'workspaceDeletions');
@@ -42,36 +44,41 @@ export async function deleteWorkspace(caller: Caller, { name }: InputOf<'deleteW
     throw new Refusal('invalid-argument', `Type ${workspace.name} to confirm`, { field: 'name' });
   }
   await atomically(caller, (changes) => {
-    const deletion = { id: workspace.id, workspace, createdAt: caller.now() };
-    changes.set(deletions(caller).doc(deletion.id), deletion);
+    changes.set(deletions(caller).doc(workspace.id), {
+      id: workspace.id,
+      workspace,
+      hasLeftProviders: false,
+      createdAt: caller.now(),
+    });
     changes.delete(workspaceDoc(caller));
     changes.set(accountDoc(caller, member.id), { workspaceId: null });
   });
   await freeMembers(caller);
-  await releaseNumbers(caller);
 }
 
-/** Whether nothing is left. */
-async function erase(tenant: Tenant, deadline: number): Promise<boolean> {
+async function carryOn(server: Server, deletion: Found<Deletion>, deadline: number) {
+  const { workspace, hasLeftProviders, createdAt } = deletion.data();
+  const tenant = { ...server, workspace };
+  const age = server.now() - createdAt;
   await freeMembers(tenant);
+
+  // The documents say what the providers hold, so they stay until that is given up.
+  if (!hasLeftProviders) {
+    if (!(await leaveProviders(tenant)) && age < WAIT_FOR_PROVIDERS) return;
+    await deletion.ref.update({ hasLeftProviders: true });
+  }
   await removeSignposts(tenant);
   const isEmpty = await eraseContents(tenant, deadline);
-  const isReleased = await releaseNumbers(tenant);
-  return isEmpty && isReleased;
+  if (isEmpty && age >= SETTLING_TIME) await deletion.ref.delete();
 }
 
 export async function eraseDeletedWorkspaces(server: Server, timeBudget = TIME_BUDGET) {
   const deadline = performance.now() + timeBudget;
   const { docs } = await deletions(server).orderBy('createdAt').limit(DELETIONS_PER_RUN).get();
   for (const deletion of docs) {
-    const { workspace, createdAt } = deletion.data();
-    const isSettled = server.now() >= createdAt + SETTLING_TIME;
-    try {
-      const isGone = await erase({ ...server, workspace }, deadline);
-      if (isGone && isSettled) await deletion.ref.delete();
-    } catch (error) {
-      logFailure(`Could not erase workspace ${workspace.id}`, error);
-    }
+    await carryOn(server, deletion, deadline).catch((error: unknown) =>
+      logFailure(`Could not erase workspace ${deletion.id}`, error),
+    );
     if (performance.now() > deadline) return;
   }
 }

@@ -1,12 +1,13 @@
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
+import { eraseRecordings } from '../calls/recordings';
 import { atomically } from '../core/changes';
 import { collection, pagesOf } from '../core/documents';
 import { logFailure } from '../core/log';
 import type { Tenant } from '../core/server';
 import { businessNumbers, workspaceDoc, workspaceSlugs } from '../core/tenants';
 import { idFrom } from '../core/tokens';
-import { ProviderError } from '../providers/providerError';
+import { releaseFacebookPage } from '../social/connections';
 import { accounts } from './members';
 import { updateAll } from './updateAll';
 
@@ -23,26 +24,33 @@ export async function freeMembers(tenant: Tenant) {
   for await (const page of pagesOf(collection(tenant, 'members'))) await deleteAll(tenant, page);
 }
 
-/** False if the gateway is down. The number's signpost then stays, so the next try finds it. */
-export async function releaseNumbers(tenant: Tenant): Promise<boolean> {
+/** A number's signpost goes only once the gateway has it back, so that the next try finds it. */
+async function giveNumbersBack(tenant: Tenant) {
   const { id: workspaceId } = tenant.workspace;
   const held = await businessNumbers(tenant).where('workspaceId', '==', workspaceId).get();
   for (const { id: number, ref } of held.docs) {
-    try {
-      const key = idFrom('release', workspaceId, number);
-      await tenant.providers.telephony?.releaseNumber(key, number);
-    } catch (error) {
-      logFailure(`Could not release ${number} at the gateway`, error);
-      if (error instanceof ProviderError && error.fault !== 'permanent') return false;
-    }
+    await tenant.providers.telephony?.releaseNumber(idFrom('release', workspaceId, number), number);
     await ref.delete();
   }
-  return true;
 }
 
-/** Removes whatever else leads to the workspace. Its slug stays, so that no one inherits its links. */
+/** Gives up what outside services hold for the workspace. False if one of them failed. */
+export async function leaveProviders(tenant: Tenant): Promise<boolean> {
+  const outcomes = await Promise.allSettled([
+    giveNumbersBack(tenant),
+    eraseRecordings(tenant),
+    releaseFacebookPage(tenant),
+  ]);
+  const failures = outcomes.filter((outcome) => outcome.status === 'rejected');
+  const { id, centralNumber } = tenant.workspace;
+  const who = `Deleted workspace ${id} (${centralNumber ?? 'no number'})`;
+  for (const { reason } of failures) logFailure(`${who} could not leave a provider`, reason);
+  return failures.length === 0;
+}
+
+/** Removes what leads to the workspace. Its slug stays, so that no one inherits its links. */
 export async function removeSignposts(tenant: Tenant) {
-  const spared = [workspaceSlugs(tenant).id, businessNumbers(tenant).id, accounts(tenant).id];
+  const spared = [workspaceSlugs(tenant).id, accounts(tenant).id];
   for (const topLevel of await tenant.db.listCollections()) {
     if (spared.includes(topLevel.id)) continue;
     const signposts = topLevel.where('workspaceId', '==', tenant.workspace.id);
