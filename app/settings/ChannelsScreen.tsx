@@ -3,6 +3,7 @@ import { FirstMessageRow } from '@/components/settings/FirstMessageRow';
 import { OwnerOnlyNote } from '@/components/settings/OwnerOnly';
 import { PhoneChannel } from '@/components/settings/PhoneChannel';
 import { SendingToday } from '@/components/settings/SendingToday';
+import { SocialChannels } from '@/components/social/SocialChannels';
 import { Loaded, Screen, ScrollBody, SectionHeading } from '@/components/ui';
 import { useChannelStates } from '@/hooks/useSettings';
 
@@ -18,6 +19,7 @@ export function ChannelsScreen() {
             {(email !== null || hasTelephony) && <FirstMessageRow />}
             <SectionHeading title="Sent today" />
             <SendingToday sentToday={sentToday} />
+            <SocialChannels />
           </ScrollBody>
         )}
       </Loaded>
