@@ -1,3 +1,5 @@
 export type CallRoutes = {
-  Dialer: { contactId?: string };
+  CallDetail: { callId: string };
+  /** Starts with the contact's phone, or with `phone`, already entered. */
+  Dialer: { contactId?: string; phone?: string };
 };

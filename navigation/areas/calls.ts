@@ -1,3 +1,13 @@
+import { CallDetailScreen } from '@/app/calls/CallDetailScreen';
+import { CallListScreen } from '@/app/calls/CallListScreen';
+import { DialerScreen } from '@/app/calls/DialerScreen';
+
 import type { NavigationArea } from '../area';
 
-export const callsNavigation: NavigationArea = { lists: {}, screens: {} };
+export const callsNavigation: NavigationArea = {
+  lists: { calls: CallListScreen },
+  screens: {
+    CallDetail: { component: CallDetailScreen },
+    Dialer: { component: DialerScreen },
+  },
+};

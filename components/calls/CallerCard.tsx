@@ -1,0 +1,38 @@
+import { Avatar, Button, Card, Column, Row, Text } from '@/components/ui';
+import type { Call } from '@/domain/calls/types';
+import { otherNumber, otherParty } from '@/domain/calls/wording';
+import { useFormat } from '@/hooks/core/useFormat';
+import { useNavigator } from '@/hooks/core/useNavigator';
+import { useIsOnline } from '@/hooks/core/useStore';
+
+/** Who was at the other end of a call, and a way to ring them. */
+export function CallerCard({ call }: { call: Call }) {
+  const format = useFormat();
+  const isOnline = useIsOnline();
+  const { open } = useNavigator();
+  const phone = otherNumber(call);
+  const whyNoNumber = call.placedByMemberId
+    ? 'They called from their forwarding phone, which stays private.'
+    : 'They hid their number, so they cannot be called back.';
+  return (
+    <Card>
+      <Row gap="md">
+        <Avatar name={call.contactName ?? ''} size={52} />
+        <Column gap="none" fill>
+          <Text variant="heading">{otherParty(call)}</Text>
+          <Text color="muted" selectable>
+            {phone ? format.phone(phone) : whyNoNumber}
+          </Text>
+        </Column>
+      </Row>
+      {phone ? (
+        <Button
+          label={call.direction === 'in' ? 'Call back' : 'Call again'}
+          icon="call"
+          disabled={!isOnline}
+          onPress={() => open('Dialer', { phone })}
+        />
+      ) : null}
+    </Card>
+  );
+}
