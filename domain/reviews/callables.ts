@@ -1,3 +1,22 @@
-import type { CallableList } from '@/domain/core/callable';
+import { object } from 'yup';
 
-export const reviewCallables = {} as const satisfies CallableList;
+import { returns, type CallableList } from '@/domain/core/callable';
+import { idField, webLinkField } from '@/domain/core/fields';
+import { linkMessageSchema } from '@/domain/sales/linkMessage';
+
+/** It can be changed but not removed, since requests that were already sent lead to it. */
+export const reviewLinkSchema = object({
+  reviewUrl: webLinkField().required('Enter the address of your review page'),
+});
+
+export const reviewCallables = {
+  setReviewLink: { access: 'owner', input: reviewLinkSchema, output: returns() },
+  sendReviewRequest: {
+    access: 'member',
+    input: linkMessageSchema.shape({
+      reviewRequestId: idField(),
+      contactId: idField('Choose a contact'),
+    }),
+    output: returns(),
+  },
+} as const satisfies CallableList;

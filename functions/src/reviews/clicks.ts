@@ -1,0 +1,53 @@
+import { Router } from 'express';
+import { isbot } from 'isbot';
+
+import { isId } from '@/domain/core/fields';
+import { Refusal } from '@/domain/core/refusal';
+import type { ReviewRequest } from '@/domain/reviews/types';
+
+import { logActivity } from '../contacts/activities';
+import { atomically, type Changes } from '../core/changes';
+import { collection, type Found } from '../core/documents';
+import type { Server, Tenant } from '../core/server';
+import { findTenantBySlug } from '../core/tenants';
+
+const UNKNOWN_LINK = 'This review link is incomplete or out of date';
+
+export function personalReviewUrl({ settings, workspace }: Tenant, token: string): string {
+  return `${settings.publicUrl}/r/${workspace.slug}/${token}`;
+}
+
+async function readRequest(tenant: Tenant, token: string) {
+  const withToken = collection(tenant, 'reviewRequests').where('token', '==', token);
+  const [seen] = (await withToken.limit(1).get()).docs;
+  if (!seen) throw new Refusal('not-found', UNKNOWN_LINK);
+  return seen;
+}
+
+function recordFirstClick(tenant: Tenant, changes: Changes, seen: Found<ReviewRequest>) {
+  const { id, contactId, clickedAt } = seen.data();
+  if (clickedAt !== null) return;
+  changes.updateSeen(seen, { clickedAt: tenant.now() });
+  logActivity(tenant, changes, {
+    contactId,
+    kind: 'review',
+    title: 'Clicked the review link',
+    targetId: id,
+  });
+}
+
+export function reviewLinkRoutes(server: Server) {
+  return Router().get('/r/:slug/:token', async (request, response) => {
+    const { slug, token } = request.params;
+    const tenant = isId(token) ? await findTenantBySlug(server, slug) : null;
+    if (!tenant?.workspace.reviewUrl) throw new Refusal('not-found', UNKNOWN_LINK);
+
+    // Mail scanners and the link previews of messaging apps open it before the customer does.
+    const isPerson = request.method === 'GET' && !isbot(request.get('user-agent'));
+    await atomically(tenant, async (changes) => {
+      const seen = await readRequest(tenant, token);
+      if (isPerson) recordFirstClick(tenant, changes, seen);
+    });
+    response.set('Cache-Control', 'no-store').redirect(tenant.workspace.reviewUrl);
+  });
+}

@@ -1,0 +1,52 @@
+import type { InputOf } from '@/domain/callables';
+import { Refusal } from '@/domain/core/refusal';
+import { NO_REVIEW_LINK } from '@/domain/reviews/types';
+
+import { logActivity } from '../contacts/activities';
+import { readContact } from '../contacts/records';
+import { atomically } from '../core/changes';
+import { doc, read } from '../core/documents';
+import type { Caller } from '../core/server';
+import { workspaceDoc } from '../core/tenants';
+import { idFrom, newToken } from '../core/tokens';
+import { queueTypedMessage } from '../messages/outbound/typed';
+import { personalReviewUrl } from './clicks';
+
+export async function setReviewLink(caller: Caller, { reviewUrl }: InputOf<'setReviewLink'>) {
+  await workspaceDoc(caller).update({ reviewUrl });
+}
+
+export function sendReviewRequest(caller: Caller, input: InputOf<'sendReviewRequest'>) {
+  const { reviewRequestId: id, contactId, channel, subject } = input;
+  if (!caller.workspace.reviewUrl) throw new Refusal('failed-precondition', NO_REVIEW_LINK);
+  return atomically(caller, async (changes) => {
+    const [seen, contact] = await Promise.all([
+      read(doc(caller, 'reviewRequests', id)),
+      readContact(caller, contactId),
+    ]);
+    if (seen.exists) return;
+
+    const token = newToken();
+    const messageId = idFrom('review', id);
+    const body = `${input.body}\n\nLeave a review: ${personalReviewUrl(caller, token)}`;
+    await queueTypedMessage(caller, changes, { messageId, contactId, channel, subject, body });
+    changes.create(seen.ref, {
+      id,
+      contactId,
+      contactName: contact.data().name,
+      channel,
+      messageId,
+      token,
+      sentAt: caller.now(),
+      clickedAt: null,
+    });
+    changes.requireUnchanged(contact);
+    logActivity(caller, changes, {
+      contactId,
+      kind: 'review',
+      title: 'Review requested',
+      detail: `By ${caller.member.displayName}`,
+      targetId: id,
+    });
+  });
+}
