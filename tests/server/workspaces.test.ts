@@ -29,6 +29,38 @@ describe('creating a workspace', () => {
 
     await expect(creation).rejects.toMatchObject({ code: 'permission-denied' });
   });
+
+  it("gives it the operator's limits, whatever the request asks for", async () => {
+    const world = await startWorld({ settings: { dailyEmails: 50, dailyTexts: 20 } });
+    const greedy = { ...BAKERY, limits: { dailyEmails: 9999, dailyTexts: 9999, countries: [] } };
+
+    const business = await world.createBusiness(greedy);
+
+    const { limits } = (await business.tenant()).workspace;
+    expect(limits).toEqual({ dailyEmails: 50, dailyTexts: 20, countries: ['GB'] });
+  });
+
+  it('gives two businesses of one name different public addresses', async () => {
+    const world = await startWorld();
+
+    const [first, second] = await Promise.all([world.createBusiness(), world.createBusiness()]);
+
+    expect(second.slug).not.toBe(first.slug);
+  });
+});
+
+describe('a change of country', () => {
+  it.each([
+    ['moves where a business without a number may text', false as const, ['GB']],
+    ['opens no new country to a business that has a number', undefined, ['US']],
+  ])('%s', async (_name, number, countries) => {
+    const world = await startWorld();
+    const business = await world.createBusiness({ country: 'US', number });
+
+    await business.owner.call('updateBusiness', BAKERY);
+
+    expect((await business.tenant()).workspace.limits.countries).toEqual(countries);
+  });
 });
 
 describe('the business number', () => {
@@ -52,6 +84,35 @@ describe('the business number', () => {
     await expect(choice).rejects.toThrow('This number is no longer free');
   });
 
+  it('goes to one of two workspaces that choose it at once', async () => {
+    const world = await startWorld();
+    const rivals = await Promise.all([1, 2].map(() => world.createBusiness({ number: false })));
+
+    const outcomes = await Promise.allSettled(
+      rivals.map(({ owner }) => owner.call('chooseBusinessNumber', { number: '+12125550142' })),
+    );
+
+    expect(outcomes.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+  });
+
+  it('is given back to the gateway when it is changed', async () => {
+    const world = await startWorld();
+    const business = await world.createBusiness();
+
+    await business.owner.call('chooseBusinessNumber', { number: '+12125550142' });
+
+    expect(world.standIns.telephony.claimedNumbers()).toEqual(['+12125550142']);
+  });
+
+  it('cannot be in a country that the workspace may not text', async () => {
+    const world = await startWorld();
+    const business = await world.createBusiness({ number: false });
+
+    const choice = business.owner.call('chooseBusinessNumber', { number: '+442079460958' });
+
+    await expect(choice).rejects.toThrow('United Kingdom are not enabled');
+  });
+
   it('can be chosen again after the phone service was down', async () => {
     const world = await startWorld();
     const business = await world.createBusiness({ number: false });
@@ -62,6 +123,28 @@ describe('the business number', () => {
     await choose();
 
     expect((await business.tenant()).workspace.centralNumber).toBe('+12125550142');
+  });
+});
+
+describe('the state of the channels', () => {
+  it('says so when the deployment has no mail server and no phone service', async () => {
+    const world = await startWorld({ providers: { mailer: null, telephony: null } });
+    const business = await world.createBusiness({ number: false });
+
+    const states = await business.member.call('getChannelStates');
+
+    expect(states).toMatchObject({ email: null, hasTelephony: false });
+  });
+
+  it("counts today's sending", async () => {
+    const world = await startWorld();
+    const { member, addContact } = await world.createBusiness();
+    const contactId = (await addContact()).id;
+
+    await member.call('sendMessage', { messageId: 'hi', contactId, channel: 'sms', body: 'Hi' });
+    await world.deliver();
+
+    expect((await member.call('getChannelStates')).sentToday).toEqual({ sms: 1, email: 0 });
   });
 });
 
