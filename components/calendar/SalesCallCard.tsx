@@ -1,0 +1,48 @@
+import { ListCard, type PillProps } from '@/components/ui';
+import type { Tone } from '@/constants/theme';
+import { formatSlot, hasStarted } from '@/domain/calendar/slots';
+import { OUTCOME_LABELS, type Outcome, type SalesCall } from '@/domain/calendar/types';
+import type { Instant } from '@/domain/core/time';
+import { useNow } from '@/hooks/core/useFormat';
+import { useSession } from '@/hooks/core/useSession';
+import { useMemberName } from '@/hooks/useMembers';
+
+export const OUTCOME_TONES: Record<Outcome, Tone> = {
+  completed: 'green',
+  noShow: 'red',
+  rescheduled: 'blue',
+  cancelled: 'grey',
+};
+
+function statusPill(call: SalesCall, now: Instant): PillProps {
+  const { outcome } = call;
+  if (outcome !== 'scheduled')
+    return { label: OUTCOME_LABELS[outcome], tone: OUTCOME_TONES[outcome] };
+  if (hasStarted(call, now)) return { label: 'Needs outcome', tone: 'amber' };
+  return { label: 'Scheduled', tone: 'brand' };
+}
+
+interface Props {
+  call: SalesCall;
+  title: string;
+  subtitle: string;
+  selected?: boolean;
+  onPress?: () => void;
+}
+
+/** A call's status, time and member, in the calendar and at the top of its own screen. */
+export function SalesCallCard({ call, ...card }: Props) {
+  const now = useNow();
+  const { timezone } = useSession().workspace;
+  const memberName = useMemberName(call.memberId);
+  return (
+    <ListCard
+      {...card}
+      status={statusPill(call, now)}
+      details={[
+        { icon: 'time-outline', text: formatSlot(call, timezone), color: 'text' },
+        memberName && { icon: 'headset-outline', text: memberName },
+      ]}
+    />
+  );
+}

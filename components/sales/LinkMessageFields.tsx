@@ -1,0 +1,31 @@
+import { Field, optionsOf, Segments, TextField } from '@/components/ui';
+import { addressOn } from '@/domain/messages/reachability';
+import type { LinkChannel } from '@/domain/sales/linkMessage';
+import { useFormat } from '@/hooks/core/useFormat';
+import type { LinkMessageForm } from '@/hooks/useLinkMessageForm';
+
+const CHANNELS = optionsOf<LinkChannel>({ sms: 'Text', email: 'Email' });
+
+export function LinkMessageFields({ message }: { message: LinkMessageForm }) {
+  const { form, contact, channel, subject, body, blockedReason } = message;
+  const format = useFormat();
+  const address = contact && addressOn(channel, contact);
+  const recipient = address && `To ${channel === 'sms' ? format.phone(address) : address}`;
+  return (
+    <>
+      <Field label="Send by" hint={recipient} error={blockedReason}>
+        <Segments options={CHANNELS} value={channel} onChange={form.field('channel').onChange} />
+      </Field>
+      {channel === 'email' && (
+        <TextField label="Subject" {...form.field('subject')} value={subject} />
+      )}
+      <TextField
+        label="Message"
+        hint="The link is added at the end."
+        multiline
+        {...form.field('body')}
+        value={body}
+      />
+    </>
+  );
+}

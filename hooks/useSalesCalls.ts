@@ -1,0 +1,81 @@
+import { useState } from 'react';
+
+import { bookingSchema, outcomeSchema } from '@/domain/calendar/callables';
+import { suggestedStart } from '@/domain/calendar/slots';
+import type { SalesCall } from '@/domain/calendar/types';
+import { dayOf, type Day } from '@/domain/core/time';
+import { newId } from '@/services/ids';
+import { showDone } from '@/services/toast';
+
+import { useAction } from './core/useAction';
+import { useConfirm } from './core/useConfirm';
+import { useDocument } from './core/useDocument';
+import { useFormat, useNow } from './core/useFormat';
+import { useNavigator } from './core/useNavigator';
+import { useSchemaForm } from './core/useSchemaForm';
+import { useServer } from './core/useServer';
+import { useSession } from './core/useSession';
+import { useCalendarDay } from './useCalendar';
+
+export function useSalesCall(salesCallId: string) {
+  return useDocument('salesCalls', salesCallId);
+}
+
+export interface BookingStart {
+  /** The call to move. Without one, the form books a new call. */
+  booked?: SalesCall;
+  contactId?: string;
+  day?: Day;
+}
+
+export function useBookingForm({ booked, contactId = '', day }: BookingStart) {
+  const call = useServer();
+  const format = useFormat();
+  const navigator = useNavigator();
+  const now = useNow();
+  const { workspace, member } = useSession();
+  const { setDay } = useCalendarDay();
+  const [salesCallId] = useState(() => booked?.id ?? newId());
+  const initial = booked ?? {
+    contactId,
+    memberId: member.id,
+    startAt: suggestedStart(day, workspace.timezone, now),
+    durationMin: 30,
+    notes: '',
+  };
+  return useSchemaForm(bookingSchema, initial, async (booking) => {
+    await call(booked ? 'moveSalesCall' : 'bookSalesCall', { salesCallId, ...booking });
+    setDay(dayOf(booking.startAt, workspace.timezone));
+    navigator.back();
+    showDone(`Call ${booked ? 'saved' : 'booked'}: ${format.dateTime(booking.startAt)}`);
+  });
+}
+
+export function useOutcomeForm({ id: salesCallId, outcome, notes }: SalesCall) {
+  const call = useServer();
+  const navigator = useNavigator();
+  const initial = { outcome: outcome === 'scheduled' ? 'completed' : outcome, notes } as const;
+  return useSchemaForm(outcomeSchema, initial, async (result) => {
+    await call('setSalesCallOutcome', { salesCallId, ...result });
+    navigator.back();
+    showDone('Outcome saved');
+  });
+}
+
+export function useRemoveSalesCall({ id: salesCallId, contactName }: SalesCall) {
+  const call = useServer();
+  const confirm = useConfirm();
+  const navigator = useNavigator();
+  return useAction(async () => {
+    const isSure = await confirm({
+      title: 'Remove this call?',
+      message: `It comes off the calendar. ${contactName} is not told.`,
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
+    if (!isSure) return;
+    await call('removeSalesCall', { salesCallId });
+    navigator.back();
+    showDone('Call removed');
+  });
+}
