@@ -1,4 +1,4 @@
-import { getContrast, mix, toHex } from 'color2k';
+import { darken, getContrast, lighten, toHex } from 'color2k';
 
 /** WCAG AA for body text. */
 const MIN_CONTRAST = 4.5;
@@ -9,11 +9,12 @@ export function inkOn(background: string): string {
 }
 
 /** `color`, darkened or lightened just enough to be read as text on `background`. */
-export function readableOn(background: string, color: string): string {
+export function readableOn(background: string, color: string, contrast = MIN_CONTRAST): string {
   const ink = inkOn(background);
-  for (let weight = 0; weight < 1; weight += 0.05) {
-    const candidate = toHex(mix(color, ink, weight));
-    if (getContrast(candidate, background) >= MIN_CONTRAST) return candidate;
+  const shift = ink === '#ffffff' ? lighten : darken;
+  for (let amount = 0; amount < 1; amount += 0.03) {
+    const candidate = amount === 0 ? color : toHex(shift(color, amount));
+    if (getContrast(candidate, background) >= contrast) return candidate;
   }
   return ink;
 }

@@ -1,7 +1,20 @@
 import type { pageCallables } from '@/domain/pages/callables';
 
 import type { Area } from '../core/area';
+import { updateBrand } from './brand';
+import { deletePage } from './deletion';
+import { publishPage, unpublishPage } from './publishing';
+import { pageRoutes } from './routes';
+import { acceptSubmittedAddress, exportSubmissions } from './submissions';
 
 export const pagesArea: Area<typeof pageCallables> = {
-  handlers: {},
+  handlers: {
+    publishPage,
+    unpublishPage,
+    deletePage,
+    exportSubmissions,
+    acceptSubmittedAddress,
+    updateBrand,
+  },
+  routes: pageRoutes,
 };

@@ -1,0 +1,14 @@
+import { stringify } from 'csv-stringify/sync';
+
+/**
+ * Rows as a file that is safe to open in a spreadsheet: no cell can start a formula, and the byte
+ * order mark makes Excel read accents properly.
+ */
+export function toCsv(rows: (string | number | null)[][]): string {
+  return stringify(rows, {
+    bom: true,
+    escape_formulas: true,
+    quoted_string: true,
+    record_delimiter: 'windows',
+  });
+}
