@@ -19,8 +19,10 @@ import type { Server } from './server';
  */
 export class Changes {
   private readonly writes: ((batch: WriteBatch) => void)[] = [];
+  private readonly guardedPaths = new Set<string>();
 
   create<Data extends DocumentData>(ref: Ref<Data>, data: NoInfer<Data>) {
+    this.guardedPaths.add(ref.path);
     this.writes.push((batch) => batch.create(ref, data));
   }
 
@@ -41,11 +43,13 @@ export class Changes {
   }
 
   updateSeen<Data extends DocumentData>(seen: Found<Data>, patch: NoInfer<UpdateData<Data>>) {
+    this.guardedPaths.add(seen.ref.path);
     this.writes.push((batch) => batch.update(seen.ref, patch, { lastUpdateTime: seen.updateTime }));
   }
 
   /** Writes the whole document, whether or not it existed when it was read. */
   setSeen<Data extends DocumentData>({ ref, updateTime }: Seen<Data>, data: NoInfer<Data>) {
+    this.guardedPaths.add(ref.path);
     this.writes.push((batch) =>
       updateTime
         ? batch.update(ref, data as UpdateData<Data>, { lastUpdateTime: updateTime })
@@ -54,6 +58,7 @@ export class Changes {
   }
 
   deleteSeen<Data extends DocumentData>(seen: Found<Data>) {
+    this.guardedPaths.add(seen.ref.path);
     this.writes.push((batch) => batch.delete(seen.ref, { lastUpdateTime: seen.updateTime }));
   }
 
@@ -62,7 +67,13 @@ export class Changes {
     this.writes.unshift((batch) => batch.update(ref, 'id', id, { lastUpdateTime: updateTime }));
   }
 
+  /** Whether both expect to be the first to change the same document. */
+  competesWith(other: Changes): boolean {
+    return [...other.guardedPaths].some((path) => this.guardedPaths.has(path));
+  }
+
   include(other: Changes) {
+    for (const path of other.guardedPaths) this.guardedPaths.add(path);
     this.writes.push(...other.writes);
   }
 

@@ -1,4 +1,4 @@
-import type { DocumentData } from 'firebase-admin/firestore';
+import { GrpcStatus, type DocumentData } from 'firebase-admin/firestore';
 
 import { Changes } from './changes';
 import { read, type Ref } from './documents';
@@ -17,7 +17,8 @@ type Decide<Counts, Result> = (counts: Counts | null) => Decision<Counts, Result
 
 interface Group {
   deciders: Decide<DocumentData, unknown>[];
-  results: Promise<unknown[]>;
+  /** Null for a decider whose changes compete with an earlier one's, as a double tap's do. */
+  results: Promise<({ result: unknown } | null)[]>;
 }
 
 const MAX_GROUP_SIZE = 50;
@@ -33,10 +34,14 @@ async function commitGroup(server: Server, ref: Ref<DocumentData>, deciders: Gro
   const results = [];
   for (const decide of deciders) {
     const decision = decide(counts);
+    if (decision.changes?.competesWith(changes)) {
+      results.push(null);
+      continue;
+    }
     counts = decision.counts ?? counts;
     hasWrites ||= Boolean(decision.counts ?? decision.changes);
     if (decision.changes) changes.include(decision.changes);
-    results.push(decision.result);
+    results.push(decision);
   }
   if (hasWrites && counts) changes.setSeen(seen, counts);
   await changes.commit(server);
@@ -66,5 +71,8 @@ export async function withCounter<Counts extends DocumentData, Result>(
 ): Promise<Result> {
   const group = groupToJoin(server, ref as Ref<DocumentData>);
   const place = group.deciders.push((counts) => decide(counts as Counts | null)) - 1;
-  return (await group.results)[place] as Result;
+  const decision = (await group.results)[place];
+  if (!decision)
+    throw Object.assign(new Error('Someone else came first'), { code: GrpcStatus.ABORTED });
+  return decision.result as Result;
 }

@@ -1,7 +1,6 @@
 import type { templateCallables } from '@/domain/templates/callables';
 
 import type { Area } from '../core/area';
+import { copyFunnel } from './copyFunnel';
 
-export const templatesArea: Area<typeof templateCallables> = {
-  handlers: {},
-};
+export const templatesArea: Area<typeof templateCallables> = { handlers: { copyFunnel } };
