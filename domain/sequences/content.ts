@@ -1,8 +1,8 @@
 import type { SequenceContent, Step } from './types';
 
 export const MAX_STEPS = 50;
-export const MAX_TRIGGERS = 20;
-export const MAX_GOALS = 20;
+/** Of triggers, and again of goals. */
+export const MAX_RULES = 20;
 
 /** A step that goes at once to everyone, unless `fields` says otherwise. */
 export function newStep(fields: Pick<Step, 'id' | 'channel'> & Partial<Step>): Step {

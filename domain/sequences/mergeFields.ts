@@ -11,23 +11,35 @@ export const MERGE_FIELDS = {
   business_phone: { label: 'Business phone', fallback: 'our office' },
   page_link: { label: 'Page link', fallback: '' },
   event_title: { label: 'Event', fallback: 'our event' },
+  event_date: { label: 'Event date', fallback: '' },
   event_time: { label: 'Event time', fallback: '' },
   event_place: { label: 'Event place', fallback: '' },
-  event_link: { label: 'Ticket link', fallback: '' },
+  ticket_link: { label: 'Ticket link', fallback: '' },
 } as const;
 
 export type MergeField = keyof typeof MERGE_FIELDS;
 export type MergeValues = Partial<Record<MergeField, string>>;
 
-export const EVENT_FIELDS = ['event_title', 'event_time', 'event_place', 'event_link'] as const;
-/** `event_link` is the guest's personal link. */
-export type EventValues = Record<(typeof EVENT_FIELDS)[number], string>;
+export const COMMON_FIELDS: readonly MergeField[] = [
+  'first_name',
+  'name',
+  'business',
+  'sender',
+  'business_phone',
+];
+export const EVENT_FIELDS: readonly MergeField[] = [
+  'event_title',
+  'event_date',
+  'event_time',
+  'event_place',
+  'ticket_link',
+];
 
 const TAG = /( ?)\{\{([^{}|]*)(?:\|([^{}]*))?\}\}/g;
 const HALF_TAG = /\{\{[^{}\s]{0,30}\}?|\{[\w |]{1,40}\}\}?|\}\}/g;
 const TITLE = /^(mr|mrs|ms|mx|miss|dr|prof|rev)\.?$/i;
 
-export function isMergeField(name: string): name is MergeField {
+function isMergeField(name: string): name is MergeField {
   return Object.keys(MERGE_FIELDS).includes(name);
 }
 

@@ -77,10 +77,12 @@ export interface LiveSequence extends SequenceContent {
   version: number;
   /** `triggers` in a form that a query can match. */
   triggerKeys: string[];
+  /** The events that its triggers and goals name. */
+  eventIds: string[];
   /** The slug of each page that a step links to, by the page's id. */
   pageSlugs: Record<string, string>;
-  /** Who published it: the `{{sender}}`, and the one who gets a task that nobody else can take. */
-  sender: { id: string; name: string };
+  /** The name of the member who published it. */
+  sender: string;
 }
 
 /** The one link between a page and the sequence that its form starts, under the page's id. */
@@ -98,7 +100,7 @@ export type StopReason =
   | 'byHand'
   | 'contactDeleted'
   | 'merged'
-  | 'registrationCancelled'
+  | 'registrationChanged'
   | 'sequenceDeleted';
 
 export type StepResponse = 'replied' | 'optedOut';
@@ -109,6 +111,8 @@ export interface StepRecord {
   channel: StepChannel;
   /** When it was taken and, once its message is known to have gone, when that was. */
   at: Instant;
+  /** Null for a task, and for a step that was skipped. */
+  messageId: string | null;
   skipReason: string | null;
   /** Kept so that each counts once in the step's results. */
   responses: StepResponse[];
@@ -124,6 +128,8 @@ export interface Enrollment extends AboutContact {
   version: number;
   status: EnrollmentStatus;
   stopReason: StopReason | null;
+  /** True from the reply that stopped it until a member, or a later event, settles the matter. */
+  mayContinue: boolean;
   /** How many steps are behind it. */
   currentStep: number;
   history: StepRecord[];
@@ -135,7 +141,7 @@ export interface Enrollment extends AboutContact {
   /** The registration or request behind it, which enrolls a contact only once. */
   causeId: string | null;
   /** The registration that fills the event's merge fields. */
-  registrationId: string | null;
+  registration: { id: string; eventId: string } | null;
   /** They signed up themselves, so they expect an answer at any hour. */
   isSignUp: boolean;
   allowsTexts: boolean;
@@ -145,13 +151,14 @@ export interface Enrollment extends AboutContact {
 
 export type StepCount = 'sent' | 'failed' | 'skipped' | 'clicked' | StepResponse;
 
-/** One of the few documents that add up to a sequence's results. A missing count is zero. */
+export type CountKey = EnrollmentStatus | `stopped:${StopReason}` | `step:${string}:${StepCount}`;
+
+/** One of the few documents that add up to a sequence's results. */
 export interface SequenceStats {
   id: string;
   sequenceId: string;
-  statuses?: Partial<Record<EnrollmentStatus, number>>;
-  stopReasons?: Partial<Record<StopReason, number>>;
-  steps?: Record<string, Partial<Record<StepCount, number>>>;
+  /** By `CountKey`. */
+  counts: Record<string, number>;
 }
 
 export interface SequenceCollections {

@@ -1,0 +1,67 @@
+import type { Contact } from '@/domain/contacts/types';
+import type { SendChannel } from '@/domain/messages/types';
+
+import { hasReachedGoal, keyOf } from './enrollment';
+import type { Enrollment, EventTriggerKind, LiveSequence, StopReason } from './types';
+
+export interface GuestSignal {
+  kind: EventTriggerKind;
+  eventId: string;
+  registrationId: string;
+  allowsTexts: boolean;
+}
+
+/** Something that happened to a contact and may start or stop a sequence. */
+export type Signal =
+  /** `allowsTexts` is false when the form asked for a phone and its consent box was left unticked. */
+  | { kind: 'formSubmitted'; pageId: string; allowsTexts: boolean }
+  | { kind: 'tagsAdded'; tags: string[] }
+  | { kind: 'stageChanged' }
+  | { kind: 'replied' }
+  | { kind: 'optedOut'; channel: SendChannel }
+  | { kind: 'deleted' }
+  | { kind: 'bookedCall' }
+  | { kind: 'paid' }
+  | GuestSignal
+  | { kind: 'registrationCancelled'; eventId: string; registrationId: string };
+
+export function causeOf({ kind, registrationId }: Pick<GuestSignal, 'kind' | 'registrationId'>) {
+  return `${kind}:${registrationId}`;
+}
+
+interface Standing {
+  contact: Contact;
+  enrollment: Enrollment;
+  sequence: LiveSequence;
+}
+
+/** Why this signal ends the enrollment, or null if it goes on. */
+export function stopReasonFor(signal: Signal, standing: Standing): StopReason | null {
+  const { contact, enrollment, sequence } = standing;
+  switch (signal.kind) {
+    case 'formSubmitted':
+      return null;
+    case 'replied':
+      return enrollment.status === 'active' ? 'replied' : null;
+    case 'deleted':
+      return 'contactDeleted';
+    case 'optedOut': {
+      const hasTexts = sequence.steps.some(({ channel }) => channel === 'sms');
+      return signal.channel === 'sms' && hasTexts ? 'optedOut' : null;
+    }
+    case 'tagsAdded':
+    case 'stageChanged':
+      return hasReachedGoal(contact, sequence.goals) ? 'goal' : null;
+    case 'bookedCall':
+    case 'paid':
+    case 'registered':
+      return sequence.goals.map(keyOf).includes(keyOf(signal)) ? 'goal' : null;
+    case 'attended':
+    case 'didNotAttend': {
+      const kind = signal.kind === 'attended' ? 'didNotAttend' : 'attended';
+      return enrollment.causeId === causeOf({ ...signal, kind }) ? 'registrationChanged' : null;
+    }
+    case 'registrationCancelled':
+      return enrollment.registration?.id === signal.registrationId ? 'registrationChanged' : null;
+  }
+}
