@@ -1,3 +1,46 @@
+import { randomUUID } from 'node:crypto';
+
+import { MINUTE, type Instant } from '@/domain/core/time';
+
+import { DEMO_PAGE } from '../standIns/meta/accounts';
+import { connectPage } from '../standIns/meta/browser';
+import { DEMO_HANDLE } from '../standIns/youtube/channels';
 import type { Demo } from './core/demo';
 
-export async function seedSocial(_demo: Demo) {}
+const TIME_TO_ANSWER = 7 * MINUTE;
+
+/** The customer and the Owner take turns, and the customer begins. */
+async function chat(demo: Demo, name: string, start: Instant, lines: string[]) {
+  const { meta } = demo.standIns;
+  for (const [index, body] of lines.entries()) {
+    await demo.goTo(start + index * TIME_TO_ANSWER);
+    if (index % 2 === 0) {
+      await meta.write(meta.page(DEMO_PAGE), name, body);
+    } else {
+      const contactId = (await demo.list('contacts', { name }))[0]?.id;
+      const messageId = randomUUID();
+      await demo.owner.call('markConversationRead', { contactId });
+      await demo.owner.call('sendMessage', { messageId, contactId, channel: 'messenger', body });
+    }
+  }
+}
+
+export async function seedSocial(demo: Demo) {
+  await connectPage(demo.owner, DEMO_PAGE);
+  await demo.owner.call('connectYouTube', { channel: DEMO_HANDLE });
+
+  await chat(demo, 'Victor Alvarez', demo.day(-3, '18:20'), [
+    'Do you take on front gardens in Bay Ridge, or is that too far out for you?',
+    "Not too far at all, we're there most Thursdays. Roughly how big is it?",
+    "About 20 by 12 feet. I'll measure it properly this weekend.",
+    'Perfect. Send a photo as well, and we can suggest a few directions.',
+  ]);
+  await chat(demo, 'Jamie Rivera', demo.minutesAgo(95), [
+    'Hi! I saw your Park Slope before and after. What does something like that cost?',
+    'Thanks, Jamie! That one was about $9,000 with planting. A first visit is free.',
+    "That's less than I feared 😅 Could you come by on a Saturday?",
+  ]);
+
+  await demo.goTo(demo.today);
+  await demo.owner.call('syncSocialAccounts');
+}

@@ -1,3 +1,15 @@
+import { SocialAccountScreen } from '@/app/social/SocialAccountScreen';
+import { SocialPostFormScreen } from '@/app/social/SocialPostFormScreen';
+import { SocialScreen } from '@/app/social/SocialScreen';
+import { YouTubeFormScreen } from '@/app/social/YouTubeFormScreen';
+
 import type { NavigationArea } from '../area';
 
-export const socialNavigation: NavigationArea = { lists: {}, screens: {} };
+export const socialNavigation: NavigationArea = {
+  lists: { social: SocialScreen },
+  screens: {
+    SocialAccountDetail: { component: SocialAccountScreen },
+    SocialPostForm: { component: SocialPostFormScreen },
+    YouTubeForm: { component: YouTubeFormScreen },
+  },
+};

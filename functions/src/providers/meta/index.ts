@@ -1,7 +1,19 @@
-import { object, type InferType } from 'yup';
+import { createFacebook } from './facebook';
+import type { MetaConfig } from './graph';
+import { createInstagram } from './instagram';
+import { createLogin } from './login';
+import { createMessenger } from './messenger';
+import { createWebhook } from './webhook';
 
-export const metaConfigSchema = object({});
+export { metaConfigSchema } from './graph';
 
-export function createMeta(config: InferType<typeof metaConfigSchema>) {
-  return config;
+/** Messenger, Facebook and Instagram, through one Meta app. docs/social.md lists the calls. */
+export function createMeta(config: MetaConfig) {
+  return {
+    login: createLogin(config),
+    facebook: createFacebook(config),
+    instagram: createInstagram(config),
+    messenger: createMessenger(config),
+    webhook: createWebhook(config),
+  };
 }
