@@ -24,9 +24,10 @@ import { useMergeFields } from './useMergeFields';
 /** A conversation has no page or event, so a template's fields for them are left to the writer. */
 const BLANKS = {
   page_link: '[page link]',
+  event_date: '[event date]',
   event_time: '[event time]',
   event_place: '[event place]',
-  event_link: '[ticket link]',
+  ticket_link: '[ticket link]',
 } satisfies MergeValues;
 
 /** Why each channel cannot reach the contact, or null where it can. */

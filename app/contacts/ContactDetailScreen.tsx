@@ -1,45 +1,72 @@
-import {
-  Card,
-  LoadedScreen,
-  MenuButton,
-  optionsOf,
-  Screen,
-  ScrollBody,
-  SelectField,
-} from '@/components/ui';
+import { ActionGrid } from '@/components/contacts/ActionGrid';
+import { DeletedBanner } from '@/components/contacts/DeletedBanner';
+import { FactsCard } from '@/components/contacts/FactsCard';
+import { IdentityCard } from '@/components/contacts/IdentityCard';
+import { PossibleDuplicate } from '@/components/contacts/PossibleDuplicate';
+import { TimelineRow } from '@/components/contacts/TimelineRow';
+import { ContactEnrollments } from '@/components/sequences/ContactEnrollments';
+import { IconButton, LoadedScreen, PagedList, Screen, SectionHeading } from '@/components/ui';
 import type { ScreenProps } from '@/constants/routes';
-import { STAGE_LABELS, type Contact } from '@/domain/contacts/types';
+import type { Contact } from '@/domain/contacts/types';
 import { useNavigator } from '@/hooks/core/useNavigator';
-import { useContact, useContactActions } from '@/hooks/useContacts';
+import { useContactDeletion } from '@/hooks/useContactActions';
+import { useContact } from '@/hooks/useContacts';
+import { useTimeline } from '@/hooks/useTimeline';
+
+function EditAndDelete({ contact }: { contact: Contact }) {
+  const { open } = useNavigator();
+  const { remove } = useContactDeletion(contact);
+  return (
+    <>
+      <IconButton
+        kind="soft"
+        icon="create-outline"
+        color="primary"
+        label="Edit contact"
+        onPress={() => open('ContactForm', { contactId: contact.id })}
+      />
+      <IconButton
+        kind="soft"
+        icon="trash-outline"
+        color="danger"
+        label="Delete contact"
+        disabled={remove.isRunning}
+        onPress={remove.run}
+      />
+    </>
+  );
+}
 
 function ContactDetail({ contact }: { contact: Contact }) {
-  const { open } = useNavigator();
-  const { setStage, remove } = useContactActions(contact);
-  const menu = (
-    <MenuButton
-      label="Contact actions"
-      actions={[
-        {
-          label: 'Edit',
-          icon: 'create-outline',
-          onPress: () => open('ContactForm', { contactId: contact.id }),
-        },
-        { label: 'Delete', icon: 'trash-outline', isDestructive: true, onPress: remove.run },
-      ]}
-    />
+  const timeline = useTimeline(contact.id);
+  const isDeleted = contact.deletedAt !== null;
+  const overview = (
+    <>
+      <DeletedBanner contact={contact} />
+      <IdentityCard contact={contact} />
+      {!isDeleted && (
+        <>
+          <PossibleDuplicate contact={contact} />
+          <ActionGrid contact={contact} />
+          <FactsCard contact={contact} />
+          <ContactEnrollments contactId={contact.id} />
+        </>
+      )}
+      <SectionHeading title="Timeline" />
+    </>
   );
   return (
-    <Screen title={contact.name} actions={menu}>
-      <ScrollBody>
-        <Card>
-          <SelectField
-            label="Stage"
-            options={optionsOf(STAGE_LABELS)}
-            value={contact.stage}
-            onChange={setStage.run}
-          />
-        </Card>
-      </ScrollBody>
+    <Screen title={contact.name} actions={!isDeleted && <EditAndDelete contact={contact} />}>
+      <PagedList
+        list={timeline}
+        header={overview}
+        empty={{
+          icon: 'time-outline',
+          title: 'Nothing has happened yet',
+          text: 'Messages, calls, bookings and payments will show here.',
+        }}
+        renderRow={(entry, previous) => <TimelineRow entry={entry} previous={previous} />}
+      />
     </Screen>
   );
 }

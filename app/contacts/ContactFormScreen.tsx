@@ -1,11 +1,13 @@
+import { DuplicateSheet } from '@/components/contacts/DuplicateSheet';
 import { TagsField } from '@/components/contacts/TagsField';
 import { FormScreen, LoadedScreen, PhoneField, TextField } from '@/components/ui';
 import type { ScreenProps } from '@/constants/routes';
 import type { Contact } from '@/domain/contacts/types';
-import { useContact, useContactForm } from '@/hooks/useContacts';
+import { useContactForm } from '@/hooks/useContactForm';
+import { useContact } from '@/hooks/useContacts';
 
 function ContactForm({ contact }: { contact: Contact | null }) {
-  const form = useContactForm(contact);
+  const { form, duplicate } = useContactForm(contact);
   return (
     <FormScreen
       title={contact ? 'Edit contact' : 'New contact'}
@@ -17,6 +19,7 @@ function ContactForm({ contact }: { contact: Contact | null }) {
       <TextField label="Email" kind="email" {...form.field('email')} />
       <TagsField label="Tags" {...form.field('tags')} />
       <TextField label="Source" placeholder="Referral, market stall…" {...form.field('source')} />
+      {duplicate && <DuplicateSheet duplicate={duplicate} />}
     </FormScreen>
   );
 }

@@ -2,6 +2,7 @@ import { DeletedBanner } from '@/components/contacts/DeletedBanner';
 import { Composer } from '@/components/inbox/Composer';
 import { ConversationActions } from '@/components/inbox/ConversationActions';
 import { Thread } from '@/components/inbox/Thread';
+import { StoppedByReplyNote } from '@/components/sequences/StoppedByReplyNote';
 import { LoadedScreen, Screen } from '@/components/ui';
 import type { ScreenProps } from '@/constants/routes';
 import type { Contact } from '@/domain/contacts/types';
@@ -24,6 +25,7 @@ function Conversation({ contact, wanted }: { contact: Contact; wanted?: SendChan
       footer={
         contact.deletedAt === null ? (
           <>
+            <StoppedByReplyNote contactId={contact.id} />
             <Composer contact={contact} conversation={conversation} wanted={wanted} />
           </>
         ) : (

@@ -16,8 +16,8 @@ export function stagePill(stage: Stage): PillProps {
 
 interface Props {
   contact: Contact;
-  selected: boolean;
-  onPress: () => void;
+  selected?: boolean;
+  onPress?: () => void;
 }
 
 export function ContactRow({ contact, selected, onPress }: Props) {

@@ -10,6 +10,9 @@ import { useComposer, type ComposerTarget } from '@/hooks/useComposer';
 
 import { ChannelSwitch } from './ChannelSwitch';
 
+const LONG_MESSAGE = 100;
+const FULL_HEIGHT = 132;
+
 export function Composer(target: ComposerTarget) {
   const { contact, conversation } = target;
   const composer = useComposer(target);
@@ -44,7 +47,7 @@ export function Composer(target: ComposerTarget) {
       <Row align="flex-end">
         <IconButton
           kind="soft"
-          icon="copy-outline"
+          icon="document-text-outline"
           label="Insert template"
           onPress={() => setIsPickingTemplate(true)}
         />
@@ -54,7 +57,7 @@ export function Composer(target: ComposerTarget) {
           value={composer.body}
           hasError={composer.problem !== null}
           onChange={composer.setBody}
-          style={styles.body}
+          style={[styles.body, composer.body.length > LONG_MESSAGE && styles.longBody]}
           multiline
         />
         <IconButton
@@ -83,5 +86,6 @@ export function Composer(target: ComposerTarget) {
 
 const styles = StyleSheet.create({
   subject: { minHeight: size.touch },
-  body: { flex: 1, minHeight: size.touch, maxHeight: 132, paddingVertical: space.sm + 3 },
+  body: { flex: 1, minHeight: size.touch, maxHeight: FULL_HEIGHT, paddingVertical: space.sm + 3 },
+  longBody: { minHeight: FULL_HEIGHT },
 });
