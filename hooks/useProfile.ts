@@ -3,13 +3,12 @@ import { saveProfile } from '@/services/profile';
 import { showDone } from '@/services/toast';
 import { signOut } from '@/store/sessionThunks';
 
-import { useAction } from './core/useAction';
-import { useConfirm } from './core/useConfirm';
 import { useNavigator } from './core/useNavigator';
 import { useSchemaForm } from './core/useSchemaForm';
 import { useRequireOnline, useServer } from './core/useServer';
 import { useConnection, useSession } from './core/useSession';
 import { useAppDispatch } from './core/useStore';
+import { useConfirmedAction } from './useConfirmedAction';
 
 export function useProfileForm() {
   const connection = useConnection();
@@ -26,19 +25,19 @@ export function useProfileForm() {
 
 export function useDeleteAccount() {
   const call = useServer();
-  const confirm = useConfirm();
   const dispatch = useAppDispatch();
-  return useAction(async () => {
-    const isSure = await confirm({
+  return useConfirmedAction(
+    {
       title: 'Delete your account?',
       message:
         'Your sign-in, profile and forwarding phone are erased for good. Your work for a business stays with that business.',
       confirmLabel: 'Delete for good',
       isDestructive: true,
-    });
-    if (!isSure) return;
-    await call('deleteAccount', {});
-    await dispatch(signOut());
-    showDone('Your account was deleted');
-  });
+    },
+    async () => {
+      await call('deleteAccount', {});
+      await dispatch(signOut());
+      showDone('Your account was deleted');
+    },
+  );
 }

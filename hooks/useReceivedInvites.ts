@@ -7,6 +7,7 @@ import { useConfirm } from './core/useConfirm';
 import { useNow } from './core/useFormat';
 import { useServer, useServerAnswer } from './core/useServer';
 import { useAppSelector } from './core/useStore';
+import { useConfirmedAction } from './useConfirmedAction';
 
 /** The rules keep outsiders from listening to invitations, so this asks again each minute. */
 export function useReceivedInvites() {
@@ -39,15 +40,15 @@ export function useAnswerInvite(
     if (mayGo) await call('acceptInvite', { workspaceId }).finally(onClosed);
   });
 
-  const decline = useAction(async () => {
-    const isSure = await confirm({
+  const decline = useConfirmedAction(
+    {
       title: 'Decline this invitation?',
       message: `To join ${workspaceName} later, you'll need a new one.`,
       confirmLabel: 'Decline',
       isDestructive: true,
-    });
-    if (isSure) await call('declineInvite', { workspaceId }).finally(onClosed);
-  });
+    },
+    () => call('declineInvite', { workspaceId }).finally(onClosed),
+  );
 
   return { accept, decline };
 }

@@ -9,7 +9,6 @@ import { setTaskDone } from '@/services/tasks';
 import { showDone } from '@/services/toast';
 
 import { useAction } from './core/useAction';
-import { useConfirm } from './core/useConfirm';
 import { useDocument } from './core/useDocument';
 import { useNow } from './core/useFormat';
 import { useKeptState } from './core/useKeptState';
@@ -18,6 +17,7 @@ import { useNavigator } from './core/useNavigator';
 import { useSchemaForm } from './core/useSchemaForm';
 import { useRequireOnline, useServer } from './core/useServer';
 import { useConnection, useSession } from './core/useSession';
+import { useConfirmedAction } from './useConfirmedAction';
 
 export function useTask(taskId: string | undefined) {
   return useDocument('tasks', taskId);
@@ -80,18 +80,18 @@ export function useTaskForm(task: Task | null, contactId?: string) {
 
 export function useDeleteTask(task: Task) {
   const call = useServer();
-  const confirm = useConfirm();
   const navigator = useNavigator();
-  return useAction(async () => {
-    const isSure = await confirm({
+  return useConfirmedAction(
+    {
       title: 'Delete this task?',
       message: task.title,
       confirmLabel: 'Delete',
       isDestructive: true,
-    });
-    if (!isSure) return;
-    await call('deleteTask', { taskId: task.id });
-    navigator.back();
-    showDone('Task deleted');
-  });
+    },
+    async () => {
+      await call('deleteTask', { taskId: task.id });
+      navigator.back();
+      showDone('Task deleted');
+    },
+  );
 }

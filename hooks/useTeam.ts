@@ -14,6 +14,7 @@ import { useNavigator } from './core/useNavigator';
 import { useSchemaForm } from './core/useSchemaForm';
 import { useServer } from './core/useServer';
 import { useSession } from './core/useSession';
+import { useConfirmedAction } from './useConfirmedAction';
 
 const STEP_DOWN: Question = {
   title: 'Stop being an owner?',
@@ -82,21 +83,21 @@ export function useTeammateForm({ member, phone }: Teammate) {
 
 export function useRemoveMember({ id: memberId, displayName }: Member) {
   const call = useServer();
-  const confirm = useConfirm();
   const navigator = useNavigator();
-  return useAction(async () => {
-    const isSure = await confirm({
+  return useConfirmedAction(
+    {
       title: `Remove ${displayName}?`,
       message:
         'They lose access at once. Their drafts, tasks, conversations and contacts pass to you.',
       confirmLabel: 'Remove',
       isDestructive: true,
-    });
-    if (!isSure) return;
-    await call('removeMember', { memberId });
-    navigator.back();
-    showDone(`${displayName} was removed`);
-  });
+    },
+    async () => {
+      await call('removeMember', { memberId });
+      navigator.back();
+      showDone(`${displayName} was removed`);
+    },
+  );
 }
 
 export function useInviteList() {
@@ -119,14 +120,13 @@ export function useInviteForm() {
 
 export function useCancelInvite({ id: inviteId, email }: Invite) {
   const call = useServer();
-  const confirm = useConfirm();
-  return useAction(async () => {
-    const isSure = await confirm({
+  return useConfirmedAction(
+    {
       title: 'Withdraw this invitation?',
       message: `${email} will no longer be able to join.`,
       confirmLabel: 'Withdraw',
       isDestructive: true,
-    });
-    if (isSure) await call('cancelInvite', { inviteId });
-  });
+    },
+    () => call('cancelInvite', { inviteId }),
+  );
 }

@@ -43,7 +43,7 @@ export function DeleteWorkspaceScreen() {
         <TextField
           label="Business name"
           kind="name"
-          hint={`Type ${name} to confirm.`}
+          hint={`Type “${name}” to confirm.`}
           {...form.field('name')}
         />
       </ScrollBody>

@@ -13,7 +13,7 @@ export function ProfileScreen() {
       <TextField
         label="Display name"
         kind="name"
-        hint="Your teammates see it, and it signs your messages."
+        hint="Shown to your team, and where a message names you."
         {...form.field('displayName')}
       />
       <Card>

@@ -31,7 +31,7 @@ function MemberForm({ teammate }: { teammate: Teammate }) {
       <RoleField {...form.field('role')} />
       <PhoneField
         label="Forwarding phone"
-        hint="A personal phone. Customers and other members never see it."
+        hint="Customers and other members never see it."
         {...form.field('phone')}
       />
       <Card>

@@ -13,17 +13,19 @@ interface Props {
 /** A setting that is shown rather than edited. */
 export function Fact({ label, value, note, action }: Props) {
   return (
-    <Row>
-      <Column gap="none" accessible fill>
-        <Text variant="label">{label}</Text>
-        <Text color="softText">{value}</Text>
-        {note ? (
-          <Text variant="small" color="muted">
-            {note}
-          </Text>
-        ) : null}
-      </Column>
-      {action}
-    </Row>
+    <Column gap="none">
+      <Row gap="md">
+        <Column gap="none" accessible fill>
+          <Text variant="label">{label}</Text>
+          <Text color="softText">{value}</Text>
+        </Column>
+        {action}
+      </Row>
+      {note ? (
+        <Text variant="small" color="muted">
+          {note}
+        </Text>
+      ) : null}
+    </Column>
   );
 }

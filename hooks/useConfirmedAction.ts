@@ -1,0 +1,9 @@
+import { useAction, type Action } from './core/useAction';
+import { useConfirm, type Question } from './core/useConfirm';
+
+/** An action that asks first, and runs only once the person has agreed. */
+export function useConfirmedAction(question: Question, work: () => Promise<unknown>): Action {
+  const confirm = useConfirm();
+  const { run, isRunning } = useAction(work);
+  return { run: async () => (await confirm(question)) && run(), isRunning };
+}
