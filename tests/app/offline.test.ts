@@ -1,0 +1,76 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  expectNoText,
+  expectText,
+  openApp,
+  readStored,
+  restartApp,
+  setAirplaneMode,
+  tap,
+  typeInto,
+} from './support/app';
+import { createBusiness } from './support/business';
+import { sentTo, textBusiness } from './support/simulator';
+
+async function openConversationInAirplaneMode() {
+  const business = await createBusiness();
+  const maya = await business.addContact();
+  await openApp(business.owner);
+  await textBusiness(business, maya.phone, 'When can you come?');
+  await tap(/^Maya Chen/);
+  await expectText(/^SMS · /);
+  await setAirplaneMode(true);
+  return { business, maya };
+}
+
+async function send(text) {
+  await typeInto('Message', text);
+  await tap('Send');
+}
+
+test('acceptance check 11, offline queue: a text shows queued, and sent after reconnecting', async () => {
+  const { maya } = await openConversationInAirplaneMode();
+
+  await send('Tomorrow at nine');
+  await expectText('SMS · Queued');
+  expect(await sentTo(maya.phone)).toEqual([]);
+
+  await setAirplaneMode(false);
+  await expectText(/^SMS · Sent/);
+  expect(await sentTo(maya.phone)).toMatchObject([{ text: 'Tomorrow at nine' }]);
+});
+
+test('a restart in airplane mode loses neither the saved copy nor the order of queued texts', async () => {
+  const { maya } = await openConversationInAirplaneMode();
+  await send('First');
+  await send('Second');
+  await waitFor(async () => expect(await readStored('outbox')).toContain('Second'));
+
+  await restartApp();
+
+  await tap(/^Maya Chen/);
+  await expectText('Second');
+  await tap('Open contact');
+  await expectText(maya.email);
+  expect(screen.getByLabelText('Call')).toBeDisabled();
+  expect(screen.getByLabelText('Payment link')).toBeDisabled();
+
+  await tap('Back');
+  await setAirplaneMode(false);
+  await expectNoText('SMS · Queued');
+  expect(await sentTo(maya.phone)).toMatchObject([{ text: 'First' }, { text: 'Second' }]);
+});
+
+test('a text queued for someone who opts out meanwhile fails, and the Inbox says so', async () => {
+  const { business, maya } = await openConversationInAirplaneMode();
+  await send('Tomorrow at nine');
+  await business.owner.call('setOptOut', { contactId: maya.id, channel: 'sms', isOut: true });
+
+  await setAirplaneMode(false);
+
+  await expectText('Failed — retry');
+  await tap('Back');
+  await expectText('Not sent to Maya Chen');
+  expect(await sentTo(maya.phone)).toEqual([]);
+});
