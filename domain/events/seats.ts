@@ -1,3 +1,4 @@
+import { countOf } from '@/domain/core/text';
 import type { Instant } from '@/domain/core/time';
 
 import type { GuestCounts, GuestStatus, LiveEvent } from './types';
@@ -36,21 +37,27 @@ export function seatsForNewcomers(event: LiveEvent): number {
 
 /** Whether the event is still to come or under way. */
 export function isOn(event: LiveEvent, now: Instant): boolean {
-  return event.cancelledAt === null && now < event.endAt;
+  return event.cancelledAt === null && event.attendanceFinishedAt === null && now < event.endAt;
 }
 
 export function availabilityOf(event: LiveEvent, now: Instant): Availability {
   if (event.cancelledAt !== null) return 'cancelled';
-  if (now >= event.endAt) return 'past';
+  if (!isOn(event, now)) return 'past';
   if (event.closesAt !== null && now >= event.closesAt) return 'closed';
   if (seatsForNewcomers(event) > 0) return 'open';
   return event.hasWaitlist ? 'waitlist' : 'full';
 }
 
-/** The counts after one guest changes status. `from` is null for a new guest. */
-export function recount(counts: GuestCounts, from: GuestStatus | null, to: GuestStatus) {
+/** Who hears of a change of plan, as "12 guests", or null if nobody does. */
+export function guestsToTell({ counts }: LiveEvent): string | null {
+  const count = seatsTaken(counts) + counts.waiting;
+  return count > 0 ? countOf(count, 'guest') : null;
+}
+
+/** The counts after one guest changes status. Null stands for not being on the list. */
+export function recount(counts: GuestCounts, from: GuestStatus | null, to: GuestStatus | null) {
   const next = { ...counts };
   if (from) next[from] -= 1;
-  next[to] += 1;
+  if (to) next[to] += 1;
   return next;
 }

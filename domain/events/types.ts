@@ -1,6 +1,7 @@
 import type { AboutContact } from '@/domain/contacts/types';
 import type { Instant } from '@/domain/core/time';
 import type { Draft } from '@/domain/drafts/types';
+import type { Answer, Picture } from '@/domain/pages/types';
 
 export const EVENT_FORMATS = ['online', 'inPerson'] as const;
 export type EventFormat = (typeof EVENT_FORMATS)[number];
@@ -16,8 +17,9 @@ export interface Reminder {
 
 export interface EventDetails {
   title: string;
+  /** Markdown. */
   description: string;
-  coverImageId: string | null;
+  cover: Picture | null;
   startAt: Instant;
   endAt: Instant;
   timezone: string;
@@ -56,6 +58,9 @@ export const GUEST_STATUS_LABELS: Record<GuestStatus, string> = {
   cancelled: 'Cancelled',
 };
 
+export const GUEST_CHANNELS = ['email', 'sms'] as const;
+export type GuestChannel = (typeof GUEST_CHANNELS)[number];
+
 export type GuestCounts = Record<GuestStatus, number>;
 
 /**
@@ -90,12 +95,12 @@ export interface Registration extends AboutContact {
   email: string | null;
   phone: string | null;
   allowsTexts: boolean;
-  answers: { label: string; value: string }[];
+  answers: Answer[];
   searchKeys: string[];
   sortName: string;
   /** What sequences have been told of, so that none starts twice. */
   milestones: Milestone[];
-  /** Rises with every change of status. */
+  /** Rises with every change of status that the guest is told of. */
   version: number;
   /** How many confirmations went since `since`. */
   confirmations: { since: Instant; count: number };
@@ -103,8 +108,6 @@ export interface Registration extends AboutContact {
   /** When they got their seat. A reminder that was due before is not for them. */
   seatedAt: Instant | null;
   attendedAt: Instant | null;
-  /** Tells a check-in that is sent again from a second one. */
-  checkInId: string | null;
 }
 
 export interface EventCollections {

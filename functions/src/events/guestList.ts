@@ -1,0 +1,99 @@
+import type { InputOf } from '@/domain/callables';
+import type { Contact } from '@/domain/contacts/types';
+import { Refusal } from '@/domain/core/refusal';
+import { detailsOfContact } from '@/domain/events/registration';
+import { emptySeats, EVENT_FULL, isOn, seatsForNewcomers } from '@/domain/events/seats';
+import type { LiveEvent } from '@/domain/events/types';
+import { NO_BUSINESS_NUMBER } from '@/domain/messages/reachability';
+
+import { readContact } from '../contacts/records';
+import { atomically } from '../core/changes';
+import { doc, read, readExisting } from '../core/documents';
+import type { Caller } from '../core/server';
+import { admitContact } from '../intake/admitContact';
+import { connected } from '../providers/providerError';
+import { checkIn } from './attendance';
+import { cancelRegistration } from './cancelRegistration';
+import { startChore } from './chores/run';
+import { choreDoc, newChore, type Task } from './chores/schedule';
+import { readLiveEvent, readUncancelledEvent } from './records';
+import { register, type Application } from './register';
+import { ticketUrlOf } from './ticketLinks';
+
+/** A member can add someone after sign-ups have closed, but never beyond the capacity. */
+async function addByHand(
+  caller: Caller,
+  event: LiveEvent,
+  contact: Contact,
+  statusIn: Application['statusIn'],
+) {
+  const how = `Added by ${caller.member.displayName}`;
+  const details = detailsOfContact(contact);
+  const registered = await register(caller, event, { contact, details, statusIn, how });
+  if (!registered) throw new Refusal('resource-exhausted', EVENT_FULL);
+  return registered;
+}
+
+async function addAsPresent(caller: Caller, event: LiveEvent, contact: Contact) {
+  const { registration } = await addByHand(caller, event, contact, (current) => {
+    const seats = isOn(current, caller.now()) ? seatsForNewcomers(current) : emptySeats(current);
+    return seats > 0 ? 'attended' : null;
+  });
+  if (registration.status === 'waiting') {
+    throw new Refusal('resource-exhausted', `${EVENT_FULL}. ${contact.name} is on the waitlist`);
+  }
+  await checkIn(caller, registration.id, `Checked in by ${caller.member.displayName}`);
+}
+
+export async function addWalkIn(caller: Caller, { eventId, ...person }: InputOf<'addWalkIn'>) {
+  const event = (await readUncancelledEvent(caller, eventId)).data();
+  const arrival = { ...person, source: event.title };
+  const { contact } = await atomically(caller, (changes) => admitContact(caller, changes, arrival));
+  await addAsPresent(caller, event, contact);
+}
+
+/** Once the event is over, adding someone says that they came. */
+export async function addGuest(caller: Caller, { eventId, contactId }: InputOf<'addGuest'>) {
+  const event = (await readUncancelledEvent(caller, eventId)).data();
+  const contact = (await readContact(caller, contactId)).data();
+  if (!isOn(event, caller.now())) {
+    await addAsPresent(caller, event, contact);
+    return { status: 'attended' } as const;
+  }
+  const { registration } = await addByHand(caller, event, contact, (current) => {
+    if (!isOn(current, caller.now())) return null;
+    if (seatsForNewcomers(current) > 0) return 'going';
+    return current.hasWaitlist ? 'waiting' : null;
+  });
+  return { status: registration.status };
+}
+
+function readRegistration(caller: Caller, registrationId: string) {
+  return readExisting(doc(caller, 'registrations', registrationId), 'registration');
+}
+
+export async function cancelGuest(caller: Caller, { registrationId }: InputOf<'cancelGuest'>) {
+  const { eventId } = (await readRegistration(caller, registrationId)).data();
+  const event = (await readLiveEvent(caller, eventId)).data();
+  await cancelRegistration(caller, event, registrationId, `By ${caller.member.displayName}`);
+}
+
+export async function getTicketLink(caller: Caller, { registrationId }: InputOf<'getTicketLink'>) {
+  return ticketUrlOf(caller, (await readRegistration(caller, registrationId)).id);
+}
+
+export async function messageGuests(caller: Caller, input: InputOf<'messageGuests'>) {
+  const { eventId, messageId, group, channel, subject, body } = input;
+  await readLiveEvent(caller, eventId);
+  if (channel === 'email') connected(caller.providers.mailer, 'Email');
+  if (channel === 'sms' && !caller.workspace.centralNumber) {
+    throw new Refusal('failed-precondition', NO_BUSINESS_NUMBER);
+  }
+  const notice = { label: 'To guests', subject, texts: { [channel]: body }, calendar: null };
+  const task: Task = { kind: 'message', messageId, group, notice, memberId: caller.member.id };
+  await atomically(caller, async (changes) => {
+    const isRepeat = (await read(choreDoc(caller, eventId, task))).exists;
+    if (!isRepeat) changes.create(choreDoc(caller, eventId, task), newChore(caller, eventId, task));
+  });
+  await startChore(caller, eventId, task);
+}
