@@ -14,7 +14,7 @@ export function moved<Entry>(list: Entry[], from: number, to: number): Entry[] {
 
 export function insertBlock(content: PageContent, index: number, block: Block): PageContent {
   const { blocks } = content;
-  if (blocks.length >= MAX_BLOCKS) return content;
+  if (blocks.length >= MAX_BLOCKS || blocks.some(({ id }) => id === block.id)) return content;
   return { ...content, blocks: [...blocks.slice(0, index), block, ...blocks.slice(index)] };
 }
 
@@ -41,7 +41,7 @@ export function renamePage(content: PageContent, title: string, wasPublic: boole
   return { ...content, title, slug: follows ? slugify(title) : content.slug };
 }
 
-export function copyOfPage(content: PageContent, takenSlugs: string[]): PageContent {
+export function copyOfPage(content: PageContent): PageContent {
   const title = truncate(`Copy of ${content.title}`, MAX_TITLE_LENGTH);
-  return { ...content, title, slug: freeSlug(content.slug, [content.slug, ...takenSlugs]) };
+  return { ...content, title, slug: freeSlug(content.slug, [content.slug]) };
 }

@@ -3,7 +3,7 @@ import { ValidationError, type AnyObjectSchema } from 'yup';
 import { Refusal } from '@/domain/core/refusal';
 
 import { BLOCK_LABELS, formOf } from './blocks';
-import { BLOCK_SCHEMAS, pageSettingsSchema, type BlockContext } from './schema';
+import { BLANK_TEST, BLOCK_SCHEMAS, pageSettingsSchema, type BlockContext } from './schema';
 import type { Block, PageContent } from './types';
 
 /** Something that keeps a page from being published. */
@@ -59,6 +59,18 @@ export function problemsOf(content: PageContent, country: string): Problem[] {
     ...problemsOfSettings(content),
     ...content.blocks.flatMap((block) => problemsOfBlock(block, context)),
   ];
+}
+
+/** The first problem of each block and setting, leaving out the fields that still hold a blank. */
+export function problemsBeyondBlanks(content: PageContent, country: string): Problem[] {
+  const all = problemsOf(content, country);
+  const holdsBlank = ({ block, field }: Problem) =>
+    all.some((each) => each.test === BLANK_TEST && each.block === block && each.field === field);
+  const placeOf = ({ block, field }: Problem) => block ?? field;
+  const rest = all.filter((problem) => !holdsBlank(problem));
+  return rest.filter(
+    (problem) => problem === rest.find((each) => placeOf(each) === placeOf(problem)),
+  );
 }
 
 // The rules check only a draft's outline, so its blocks can be anything.

@@ -9,6 +9,10 @@ export function statusOf({ live, revision }: Page): PageStatus {
   return revision > live.revision ? 'edited' : 'published';
 }
 
+export function nameOf({ content }: Page): string {
+  return content.title.trim() || 'Untitled page';
+}
+
 export function versionIdOf(pageId: string, number: number): string {
   return `${pageId}_${number}`;
 }

@@ -8,7 +8,7 @@ export const quote = template(
   [
     newBlock('hero', {
       eyebrow: 'Serving [your town] and nearby',
-      title: 'A fair price. A job done right.',
+      title: 'A fair price for a job done right',
       text: 'Tell us what needs doing and get a clear written quote, free and with no obligation.',
       buttonLabel: 'Get my free quote',
     }),

@@ -47,7 +47,8 @@ ${WIDE}{
 .solo .pictured{grid-template-columns:1.1fr 1fr}}`;
 
 const blocks = `
-.flow,.faq{--width:720px}
+.faq{--width:720px}
+.flow>*{max-width:720px}
 .flow+.flow{margin-top:28px}
 .flow+.heading{margin-top:64px}
 .prose{color:var(--soft)}

@@ -1,0 +1,78 @@
+import { ImageField } from '@/components/images/ImageField';
+import { ColorField } from '@/components/pages/ColorField';
+import { PageThumbnail } from '@/components/pages/PageThumbnail';
+import { Banner, Column, FormScreen, Row, Screen, ScrollBody, TextField } from '@/components/ui';
+import { fillBlanks } from '@/domain/pages/blanks';
+import { PAGE_TEMPLATES } from '@/domain/pages/templates';
+import type { Brand } from '@/domain/workspaces/types';
+import { useSession } from '@/hooks/core/useSession';
+import { useBrandForm } from '@/hooks/useBrand';
+
+const LOGO_EDGE = 600;
+const SAMPLES = [
+  PAGE_TEMPLATES.consultation.content,
+  fillBlanks(PAGE_TEMPLATES.quote.content, { '[your town]': 'your town' }),
+];
+
+function Samples({ brand }: { brand?: Brand }) {
+  return (
+    <Row>
+      {SAMPLES.map((content) => (
+        <Column key={content.slug} fill>
+          <PageThumbnail content={content} brand={brand} />
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+function BrandForm() {
+  const { form, brand } = useBrandForm();
+  const logo = form.field('logoImageId');
+  return (
+    <FormScreen
+      title="Brand"
+      subtitle="On all your pages and emails"
+      form={form}
+      saveLabel="Save brand"
+    >
+      <Samples brand={brand} />
+      <ColorField
+        label="Colour"
+        hint="Pick one or type your own. Text stays readable on any colour."
+        {...form.field('color')}
+      />
+      <ImageField
+        label="Logo"
+        hint="Takes the place of your name at the top of a page. Use one with a solid background."
+        error={logo.error}
+        maxEdge={LOGO_EDGE}
+        value={logo.value ? { id: logo.value } : null}
+        onChange={(picture) => logo.onChange(picture?.id ?? null)}
+      />
+      <TextField
+        label="Privacy policy link"
+        kind="link"
+        placeholder="example.com/privacy"
+        hint="Shown under every form"
+        {...form.field('privacyUrl')}
+      />
+    </FormScreen>
+  );
+}
+
+export function BrandSettingsScreen() {
+  if (useSession().isOwner) return <BrandForm />;
+  return (
+    <Screen title="Brand">
+      <ScrollBody>
+        <Samples />
+        <Banner
+          tone="blue"
+          icon="lock-closed-outline"
+          text="Only the Owner can change the logo, the colour and the privacy link."
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}
