@@ -1,6 +1,6 @@
 import { PickerSheet } from '@/components/ui';
-import { tidyLine } from '@/domain/core/text';
 import type { CopyKind, CopyTemplate } from '@/domain/templates/types';
+import { useTemplatePreview } from '@/hooks/useTemplatePreview';
 import { useTemplateList } from '@/hooks/useTemplates';
 
 interface Props {
@@ -12,10 +12,11 @@ interface Props {
 
 export function TemplatePicker({ kind, onPick, onClose }: Props) {
   const templates = useTemplateList(kind);
+  const { snippetOf } = useTemplatePreview();
   const options = (templates.value ?? []).map((template) => ({
     value: template,
     label: template.name,
-    detail: tidyLine(template.body),
+    detail: snippetOf(template),
   }));
   return (
     <PickerSheet

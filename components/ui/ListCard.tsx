@@ -77,5 +77,5 @@ export function ListCard({ title, subtitle, status, leading, details, children, 
 const styles = StyleSheet.create({
   card: { gap: space.sm + 2 },
   details: { columnGap: space.lg, rowGap: space.xs },
-  detail: { gap: space.xs + 2, flexShrink: 1 },
+  detail: { gap: space.xs + 2, flexShrink: 1, maxWidth: '100%' },
 });

@@ -21,7 +21,7 @@ export function Text({ variant = 'body', color = 'text', centered, fill, style, 
       {...rest}
       style={[
         typography[variant],
-        { color: colorOf(palette, color), flexShrink: 1 },
+        { color: colorOf(palette, color), flexShrink: 1, minWidth: 0 },
         centered && { textAlign: 'center' },
         fill && { flex: 1 },
         style,

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import type { Request, Response } from 'express';
+import { isbot } from 'isbot';
 
 import type { RenderedPage } from '@/site/document';
 
@@ -8,6 +9,13 @@ import type { RenderedPage } from '@/site/document';
 export function rawBodyOf(request: Request): Buffer {
   const { rawBody } = request as Request & { rawBody?: Buffer };
   return rawBody ?? Buffer.alloc(0);
+}
+
+/** False for crawlers, link previews and prefetches, which count as neither a view nor a click. */
+export function isFromPerson(request: Request): boolean {
+  const agent = request.get('user-agent');
+  const isPrefetch = Boolean(request.get('sec-purpose') ?? request.get('purpose'));
+  return request.method === 'GET' && !isPrefetch && Boolean(agent) && !isbot(agent);
 }
 
 function contentSecurityPolicy({ css, frameOrigins = [], mayRedirect }: RenderedPage): string {
