@@ -1,0 +1,166 @@
+import { describe, expect, test } from 'vitest';
+
+import { publishEvent, saveEvent } from '@/dev/server/events';
+import { DAY, HOUR } from '@/domain/core/time';
+import { repeatOf } from '@/domain/events/content';
+import { runEventChores } from '@/functions/src/events/chores/run';
+
+import { addFollowUp, emailOf, startEvent, type TestEvent } from '../support/events';
+
+const QUESTION = {
+  id: 'diet',
+  kind: 'short',
+  label: 'Diet',
+  isRequired: false,
+  options: '',
+} as const;
+
+async function publishRepeatOf({ world, business, eventId, endAt }: TestEvent) {
+  world.clock.set(endAt + DAY);
+  const repeat = repeatOf(await business.get('events', eventId), world.clock.now());
+  return publishEvent(business, { ...repeat, title: 'Second open day' });
+}
+
+describe('publishing', () => {
+  test('edits stay in the draft until they are published', async () => {
+    const event = await startEvent();
+
+    await saveEvent(event.business, event.eventId, { format: 'inPerson', venue: 'Town hall' });
+    expect(await event.pageText()).not.toContain('Town hall');
+
+    await event.change({});
+    expect(await event.pageText()).toContain('Town hall');
+  });
+
+  test('an event cannot be moved into the past', async () => {
+    const event = await startEvent();
+    const endAt = event.world.clock.now();
+
+    await expect(event.change({ startAt: endAt - HOUR, endAt })).rejects.toThrow('still to come');
+  });
+
+  test('only its owner can publish, cancel or delete an event', async () => {
+    const { business, eventId } = await startEvent();
+
+    for (const name of ['publishEvent', 'cancelEvent', 'deleteEvent'] as const) {
+      await expect(business.member.call(name, { eventId })).rejects.toThrow(
+        'Only the member who owns',
+      );
+    }
+  });
+
+  test('deleting an event takes its page down', async () => {
+    const { world, business, eventId, url } = await startEvent();
+
+    await business.owner.call('deleteEvent', { eventId });
+
+    expect((await world.fetch(url)).status).toBe(404);
+  });
+
+  test('an event with guests cannot be deleted', async () => {
+    const { business, eventId, signUp } = await startEvent();
+    await signUp('Ann');
+
+    await expect(business.owner.call('deleteEvent', { eventId })).rejects.toThrow(
+      'cancel this event',
+    );
+  });
+});
+
+describe('a duplicate of a past event', () => {
+  test('gets the sign-ups that come to the old address', async () => {
+    const event = await startEvent();
+    const repeat = await publishRepeatOf(event);
+
+    await event.signUp('Ann');
+
+    expect(await event.business.list('registrations')).toMatchObject([{ eventId: repeat.eventId }]);
+  });
+
+  test("starts the old event's sequences", async () => {
+    const event = await startEvent();
+    await addFollowUp(event, 'registered', 'Get ready for {{event_title}}');
+    await publishRepeatOf(event);
+
+    await event.signUpInOrder('Ann');
+
+    expect(event.subjectsTo('Ann')).toContain('Get ready for Second open day');
+  });
+});
+
+describe('the guest list', () => {
+  test('any member can add a contact, even after sign-ups have closed', async () => {
+    const event = await startEvent();
+    await event.change({ closesAt: event.world.clock.now() });
+    const { id: contactId } = await event.business.addContact({ email: emailOf('Ann') });
+
+    await event.business.member.call('addGuest', { eventId: event.eventId, contactId });
+
+    expect(await event.statusOf('Ann')).toBe('going');
+  });
+
+  test('its export has a column for each question, in which no answer is a formula', async () => {
+    const { business, eventId, signUp } = await startEvent({}, { questions: [QUESTION] });
+    await signUp('Ann', { 'question-diet': '=1+1' });
+
+    const csv = await business.member.call('exportGuests', { eventId });
+
+    expect(csv.trim().split('\r\n')).toEqual([
+      '"Name","Email","Phone","Status","Registered","Checked in","Diet"',
+      `"Ann","ann@example.com",,"Going","2030-01-15 10:00",,"'=1+1"`,
+    ]);
+  });
+
+  test('reminders follow an address that a member has corrected', async () => {
+    const event = await startEvent();
+    await event.signUpInOrder('Ann');
+    const { contactId } = await event.guest('Ann');
+
+    await event.business.addContact({ contactId, name: 'Anne', email: emailOf('Anne') });
+    await event.runJobsAt(event.startAt - DAY);
+
+    expect(event.subjectsTo('Anne')).toEqual(['Tomorrow: Open day']);
+  });
+
+  test('merging two guests frees one seat, and the survivor stays registered', async () => {
+    const event = await startEvent();
+    await event.signUpInOrder('Ann', 'Annie');
+    const [ann, annie] = await Promise.all([event.guest('Ann'), event.guest('Annie')]);
+
+    await event.business.owner.call('mergeContacts', {
+      contactId: ann.contactId,
+      survivorId: annie.contactId,
+    });
+    await event.signUp('Annie');
+
+    expect(await event.counts()).toMatchObject({ going: 1 });
+    expect(await event.business.list('registrations')).toMatchObject([
+      { contactId: annie.contactId },
+    ]);
+  });
+
+  test('a purged contact is gone from the list and from its counts', async () => {
+    const event = await startEvent();
+    await event.signUpInOrder('Ann');
+    await event.business.owner.call('deleteContact', {
+      contactId: (await event.guest('Ann')).contactId,
+    });
+
+    event.world.clock.advance(31 * DAY);
+    await event.world.runHourlyJobs();
+
+    expect(await event.business.list('registrations')).toEqual([]);
+    expect(await event.counts()).toMatchObject({ going: 0 });
+  });
+
+  test('a mailing reaches everyone on a list that takes several commits', async () => {
+    const event = await startEvent();
+    await Promise.all(Array.from({ length: 105 }, (_, n) => event.signUp(`Guest${n}`)));
+    event.world.clock.set(event.startAt - DAY);
+
+    await runEventChores(event.world.server);
+
+    const reminders = await event.business.list('messages', { subject: 'Tomorrow: Open day' });
+    expect(new Set(reminders.map(({ address }) => address)).size).toBe(105);
+  });
+});

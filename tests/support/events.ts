@@ -1,0 +1,111 @@
+import ICAL from 'ical.js';
+
+import { publishEvent, registrationPage, saveEvent } from '@/dev/server/events';
+import type { EventContent } from '@/domain/events/types';
+import type { FormBlock } from '@/domain/pages/types';
+import { newSequence, newStep } from '@/domain/sequences/content';
+import type { EventTriggerKind } from '@/domain/sequences/types';
+import { ticketUrlOf } from '@/functions/src/events/ticketLinks';
+
+import { startWorld } from './world';
+
+export const emailOf = (name: string) => `${name.toLowerCase()}@example.com`;
+
+/** Reads a calendar file with a parser that shares no code with the library that wrote it. */
+export function parseCalendar(text: string) {
+  const calendar = new ICAL.Component(ICAL.parse(text));
+  const entry = new ICAL.Event(calendar.getFirstSubcomponent('vevent') ?? undefined);
+  return {
+    method: calendar.getFirstPropertyValue('method'),
+    status: entry.component.getFirstPropertyValue('status'),
+    uid: entry.uid,
+    sequence: entry.sequence,
+    summary: entry.summary,
+    location: entry.location,
+    start: entry.startDate.toJSDate().toISOString(),
+    end: entry.endDate.toJSDate().toISOString(),
+  };
+}
+
+/** A world with one published event, "Open day", whose guests go by their first names. */
+export async function startEvent(details: Partial<EventContent> = {}, form?: Partial<FormBlock>) {
+  const world = await startWorld();
+  const business = await world.createBusiness();
+  const event = await publishEvent(business, details, form && registrationPage('Open day', form));
+  const { eventId } = event;
+
+  const signUp = (name: string, fields: Record<string, string> = {}) =>
+    world.postForm(event.url, { name, email: emailOf(name), ...fields });
+
+  async function guest(name: string) {
+    const [found] = await business.list('registrations', { eventId, email: emailOf(name) });
+    if (!found) throw new Error(`${name} has no registration`);
+    return found;
+  }
+
+  const ticketOf = async (name: string) =>
+    ticketUrlOf(await business.tenant(), (await guest(name)).id);
+
+  return {
+    ...event,
+    world,
+    business,
+    signUp,
+    guest,
+    ticketOf,
+    async signUpInOrder(...names: string[]) {
+      for (const name of names) await signUp(name);
+      await world.deliver();
+    },
+    cancel: async (name: string) => world.postForm(`${await ticketOf(name)}/cancel`),
+    statusOf: async (name: string) => (await guest(name)).status,
+    counts: async () => (await business.get('liveEvents', eventId)).counts,
+    pageText: async () => (await world.fetch(event.url)).text(),
+    subjectsTo: (name: string) => world.sentTo(emailOf(name)).map(({ subject }) => subject),
+    async scan(name: string, by = business.member) {
+      const registrationId = (await guest(name)).id;
+      return by.call('scanTicket', { eventId, registrationId, at: world.clock.now() });
+    },
+    async change(edits: Partial<EventContent>) {
+      await saveEvent(business, eventId, edits);
+      await business.owner.call('publishEvent', { eventId });
+    },
+    async runJobsAt(time: number) {
+      world.clock.set(time);
+      await world.runMinuteJobs();
+    },
+    async calendarsOf(name: string) {
+      await world.deliver();
+      return world
+        .sentTo(emailOf(name))
+        .flatMap(({ attachments }) =>
+          attachments.filter(({ filename }) => filename === 'event.ics'),
+        )
+        .map(({ content }) => parseCalendar(content));
+    },
+  };
+}
+
+export type TestEvent = Awaited<ReturnType<typeof startEvent>>;
+
+export async function addFollowUp(
+  { business, eventId }: TestEvent,
+  kind: EventTriggerKind,
+  subject: string,
+) {
+  const step = newStep({
+    id: 'a',
+    channel: 'email',
+    subject,
+    body: 'Hello',
+    delay: { amount: 0, unit: 'hours' },
+  });
+  const content = newSequence({ title: kind, steps: [step], triggers: [{ kind, eventId }] });
+  await business.put('sequences', {
+    ...(await business.get('events', eventId)),
+    id: kind,
+    content,
+    live: null,
+  });
+  await business.owner.call('publishSequence', { sequenceId: kind });
+}
