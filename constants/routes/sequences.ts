@@ -1,4 +1,8 @@
 export type SequenceRoutes = {
   SequenceDetail: { sequenceId: string };
-  SequenceEditor: { sequenceId: string };
+  /** Activating a new sequence leads on to its results, where any other returns. */
+  SequenceEditor: { sequenceId: string; isNew?: boolean };
+  StepPreview: { sequenceId: string; stepId: string };
+  EnrollContacts: { sequenceId: string };
+  Enrollment: { enrollmentId: string };
 };

@@ -32,9 +32,14 @@ export const sequenceCallables = {
     output: returns(),
   },
   deleteSequence: { access: 'member', input: aboutSequence, output: returns() },
+  /** Without `replaces`, it is refused as `already-exists` if the form starts another sequence. */
   linkForm: {
     access: 'member',
-    input: object({ pageId: idField('Choose a page'), sequenceId: optionalIdField() }),
+    input: object({
+      pageId: idField('Choose a page'),
+      sequenceId: optionalIdField(),
+      replaces: boolean().default(true),
+    }),
     output: returns(),
   },
   /** An email goes to the caller's own address, and a text to `phone`. */

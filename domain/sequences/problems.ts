@@ -4,6 +4,7 @@ import { MAX_BODY_LENGTH } from '@/domain/messages/types';
 import { MAX_TASK_TITLE_LENGTH } from '@/domain/tasks/types';
 import type { Workspace } from '@/domain/workspaces/types';
 
+import { hasEventTrigger } from './content';
 import { EVENT_FIELDS, unknownFieldsIn } from './mergeFields';
 import { lengthOf } from './schedule';
 import { dependsOn, wordsOf } from './stepText';
@@ -12,7 +13,7 @@ import type { SequenceContent, Step, StepChannel } from './types';
 export interface Problem {
   message: string;
   /** Where to put it right. */
-  place: { stepId: string } | 'steps' | 'settings' | 'channels' | 'business';
+  place: { stepId: string } | 'editor' | 'channels' | 'business';
 }
 
 interface Setup {
@@ -27,7 +28,7 @@ const MAX_LENGTHS: Record<StepChannel, number> = {
 };
 
 /** The first thing that keeps a step from running, to follow "Step 2". */
-export function findStepProblem(step: Step, { triggers }: SequenceContent): string | null {
+export function findStepProblem(step: Step, content: SequenceContent): string | null {
   const { channel, subject, body } = step;
   if (channel === 'email' && !subject.trim()) return 'needs a subject';
   if (!body.trim()) return channel === 'task' ? 'needs a task to do' : 'needs a message';
@@ -37,7 +38,7 @@ export function findStepProblem(step: Step, { triggers }: SequenceContent): stri
   const [unknownField] = unknownFieldsIn(wordsOf(step));
   if (unknownField) return `has an unknown field: ${unknownField}`;
   if (dependsOn(step, ['page_link']) && !step.pageId) return 'needs a page to link to';
-  if (dependsOn(step, EVENT_FIELDS) && triggers.every(({ kind }) => kind === 'tag')) {
+  if (dependsOn(step, EVENT_FIELDS) && !hasEventTrigger(content)) {
     return 'has event fields, but no event starts this sequence';
   }
   const isTooLate = lengthOf(step.delay) > MAX_DELAY_DAYS * DAY;
@@ -68,15 +69,15 @@ function findSetupProblems(steps: Step[], { workspace, hasEmail }: Setup): Probl
 export function findProblems(content: SequenceContent, setup: Setup): Problem[] {
   const { title, steps, sendingHours } = content;
   const problems: Problem[] = [];
-  if (!title.trim()) problems.push({ message: 'Give the sequence a name', place: 'steps' });
-  if (steps.length === 0) problems.push({ message: 'Add at least one step', place: 'steps' });
+  if (!title.trim()) problems.push({ message: 'Give the sequence a name', place: 'editor' });
+  if (steps.length === 0) problems.push({ message: 'Add at least one step', place: 'editor' });
   for (const [index, step] of steps.entries()) {
     const problem = findStepProblem(step, content);
     const place = { stepId: step.id };
     if (problem) problems.push({ message: `Step ${index + 1} ${problem}`, place });
   }
   if (sendingHours.isOn && sendingHours.from >= sendingHours.until) {
-    problems.push({ message: 'Sending hours must end after they begin', place: 'settings' });
+    problems.push({ message: 'Sending hours must end after they begin', place: 'editor' });
   }
   return [...problems, ...findSetupProblems(steps, setup)];
 }

@@ -15,6 +15,12 @@ export const liveSequencesQuery: ListQuery<'liveSequences'> = {
   orderBy: ['title', 'asc'],
 };
 
+/** The events that a trigger or a goal can name, published or not. */
+export const eventChoicesQuery: ListQuery<'events'> = {
+  collection: 'events',
+  orderBy: ['createdAt', 'desc'],
+};
+
 export function eventSequencesQuery(eventId: string): ListQuery<'liveSequences'> {
   return { ...liveSequencesQuery, where: [['eventIds', 'array-contains', eventId]] };
 }

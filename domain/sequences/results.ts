@@ -9,6 +9,10 @@ export function resultsOf(shards: SequenceStats[]): Results {
   return (key) => shards.reduce((sum, { counts }) => sum + (counts[key] ?? 0), 0);
 }
 
+export function totalEntered(count: Results): number {
+  return count('active') + count('completed') + count('stopped');
+}
+
 // A message counts as sent or failed by its own status, which its record does not know.
 function countsOfRecord({ stepId, channel, skipReason, responses }: StepRecord): CountKey[] {
   if (skipReason !== null) return [`step:${stepId}:skipped`];

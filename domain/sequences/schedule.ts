@@ -83,10 +83,25 @@ export function whenStepRuns(
   enrollment: Enrollment,
   step: Step,
   { now, zone }: { now: Instant; zone: string },
+  lastSendAt = lastMessageOf(enrollment)?.at ?? -Infinity,
 ): Instant {
   const dueAt = enrollment.startsAt + offsetOf(plan.steps, step.id);
-  const lastSendAt = lastMessageOf(enrollment)?.at ?? -Infinity;
   const gap = Math.min(lengthOf(step.delay), LONGEST_GAP_WHEN_LATE);
   const at = Math.max(now, dueAt, lastSendAt + gap);
   return step.channel === 'sms' ? whenTextMayGo(plan, enrollment, step.id, { at, zone }) : at;
+}
+
+/** When each step ahead will run, if every one of them goes on time. */
+export function forecast(
+  plan: Plan,
+  enrollment: Enrollment,
+  { now, zone }: { now: Instant; zone: string },
+): { step: Step; at: Instant }[] {
+  let at = Math.max(now, enrollment.nextRunAt ?? now);
+  let lastSendAt = lastMessageOf(enrollment)?.at;
+  return stepsAhead(plan.steps, enrollment).map((step) => {
+    at = whenStepRuns(plan, enrollment, step, { now: at, zone }, lastSendAt);
+    if (step.channel !== 'task') lastSendAt = at;
+    return { step, at };
+  });
 }

@@ -91,7 +91,8 @@ export interface FormLink {
   sequenceId: string;
 }
 
-export type EnrollmentStatus = 'active' | 'completed' | 'stopped';
+export const ENROLLMENT_STATUSES = ['active', 'completed', 'stopped'] as const;
+export type EnrollmentStatus = (typeof ENROLLMENT_STATUSES)[number];
 
 export type StopReason =
   | 'replied'

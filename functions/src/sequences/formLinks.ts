@@ -1,5 +1,6 @@
 import type { InputOf } from '@/domain/callables';
 import { Refusal } from '@/domain/core/refusal';
+import { sequenceTitle } from '@/domain/sequences/wording';
 
 import { atomically, type Changes } from '../core/changes';
 import { doc, readData, readExisting } from '../core/documents';
@@ -18,7 +19,7 @@ export function stageFormLink(
 }
 
 /** A page's owner chooses freely. Anyone else can only add or take away a sequence of their own. */
-export function linkForm(caller: Caller, { pageId, sequenceId }: InputOf<'linkForm'>) {
+export function linkForm(caller: Caller, { pageId, sequenceId, replaces }: InputOf<'linkForm'>) {
   return atomically(caller, async (changes) => {
     const [page, link, chosen] = await Promise.all([
       readExisting(doc(caller, 'pages', pageId), 'page'),
@@ -31,6 +32,13 @@ export function linkForm(caller: Caller, { pageId, sequenceId }: InputOf<'linkFo
     if (isOthers(page.data()) && (isOthers(replaced) || isOthers(chosen?.data()))) {
       const message = 'Only the member who owns this page can change the sequence that it starts';
       throw new Refusal('permission-denied', message);
+    }
+    if (replaced && replaced.id !== sequenceId && !replaces) {
+      const title = sequenceTitle(replaced.content);
+      throw new Refusal(
+        'already-exists',
+        `A form starts one sequence, and this one starts ${title}`,
+      );
     }
     stageFormLink(caller, changes, pageId, sequenceId);
   });

@@ -1,0 +1,62 @@
+import { useRef, useState, type ComponentProps } from 'react';
+import type { TextInput } from 'react-native';
+
+import { Chip, ChipRow, Field, Input, type TextField } from '@/components/ui';
+import { MERGE_FIELDS, mergeTag, type MergeField } from '@/domain/sequences/mergeFields';
+
+interface Selection {
+  start: number;
+  end: number;
+}
+
+type Props = ComponentProps<typeof TextField> & { fields: readonly MergeField[] };
+
+/** A text field with a row of merge fields, each of which a tap puts at the cursor. */
+export function MergeTextField({ fields, hint, error, onChange, ...input }: Props) {
+  const ref = useRef<TextInput>(null);
+  const cursor = useRef<Selection>(null);
+  // Set only from an insertion to the next move, since a field held to a selection fights typing.
+  const [placedCursor, placeCursor] = useState<Selection>();
+
+  function insert(tag: string) {
+    const text = input.value ?? '';
+    const { start = text.length, end = text.length } = cursor.current ?? {};
+    const upToCursor = text.slice(0, start) + tag;
+    cursor.current = { start: upToCursor.length, end: upToCursor.length };
+    placeCursor(cursor.current);
+    onChange(upToCursor + text.slice(end));
+    ref.current?.focus();
+  }
+
+  return (
+    <Field label={input.label} hint={hint} error={error}>
+      <Input
+        {...input}
+        ref={ref}
+        hasError={Boolean(error)}
+        selection={placedCursor}
+        onSelectionChange={({ nativeEvent }) => {
+          cursor.current = nativeEvent.selection;
+          placeCursor(undefined);
+        }}
+        onChange={(text) => {
+          placeCursor(undefined);
+          onChange(text);
+        }}
+      />
+      {!input.readOnly && (
+        <ChipRow>
+          {fields.map((field) => (
+            <Chip
+              key={field}
+              icon="add"
+              label={MERGE_FIELDS[field].label}
+              description={`Insert ${MERGE_FIELDS[field].label} into ${input.label}`}
+              onPress={() => insert(mergeTag(field))}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </Field>
+  );
+}

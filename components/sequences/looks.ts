@@ -1,0 +1,38 @@
+import type { PillProps } from '@/components/ui';
+import { CHANNEL_ICONS, type IconName } from '@/constants/icons';
+import type { Tone } from '@/constants/theme';
+import type {
+  EnrollmentStatus,
+  Goal,
+  SequenceStanding,
+  StepChannel,
+  Trigger,
+} from '@/domain/sequences/types';
+
+export const STEP_TILES: Record<StepChannel, { name: IconName; tone: Tone }> = {
+  email: { name: CHANNEL_ICONS.email, tone: 'blue' },
+  sms: { name: CHANNEL_ICONS.sms, tone: 'green' },
+  task: { name: 'checkbox-outline', tone: 'amber' },
+};
+
+export const RULE_ICONS: Record<(Trigger | Goal)['kind'] | 'form', IconName> = {
+  form: 'document-text-outline',
+  tag: 'pricetag-outline',
+  stage: 'flag-outline',
+  registered: 'ticket-outline',
+  attended: 'checkmark-circle-outline',
+  didNotAttend: 'close-circle-outline',
+  bookedCall: 'calendar-outline',
+  paid: 'card-outline',
+};
+
+export const ENROLLMENT_PILLS: Record<EnrollmentStatus, PillProps> = {
+  active: { label: 'Active', tone: 'green' },
+  completed: { label: 'Completed', tone: 'blue' },
+  stopped: { label: 'Stopped', tone: 'grey' },
+};
+
+export function sequencePill(live: Pick<SequenceStanding, 'active'> | null): PillProps {
+  if (!live) return { label: 'Draft', tone: 'grey' };
+  return live.active ? { label: 'Live', tone: 'green' } : { label: 'Paused', tone: 'amber' };
+}
