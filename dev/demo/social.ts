@@ -26,6 +26,8 @@ async function chat(demo: Demo, name: string, start: Instant, lines: string[]) {
 }
 
 export async function seedSocial(demo: Demo) {
+  // The login returns to the running functions, by whose clock a back-dated one has expired.
+  await demo.goTo(demo.today);
   await connectPage(demo.owner, DEMO_PAGE);
   await demo.owner.call('connectYouTube', { channel: DEMO_HANDLE });
 
@@ -40,7 +42,4 @@ export async function seedSocial(demo: Demo) {
     'Thanks, Jamie! That one was about $9,000 with planting. A first visit is free.',
     "That's less than I feared 😅 Could you come by on a Saturday?",
   ]);
-
-  await demo.goTo(demo.today);
-  await demo.owner.call('syncSocialAccounts');
 }

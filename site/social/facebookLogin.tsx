@@ -6,6 +6,7 @@ import { renderNotice } from '../notice';
 export const BACK_TO_APP = 'tendril://facebook';
 
 const CHOICE_CSS = `form .button{margin-top:12px}
+.cancel{display:block;padding:10px;text-align:center}
 .choice{text-align:left}
 .choice small{display:block;color:#4a4f57;font-size:15px;font-weight:400}
 .choice:disabled{border-color:#e4e4e0;background:#f5f5f3;color:#4a4f57;cursor:default}`;
@@ -38,7 +39,7 @@ export function renderPageChooser({ workspaceName, choices }: Chooser): Rendered
             </button>
           ))}
         </form>
-        <a className="button quiet" href={BACK_TO_APP}>
+        <a className="cancel" href={BACK_TO_APP}>
           Cancel
         </a>
       </>

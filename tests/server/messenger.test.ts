@@ -145,6 +145,18 @@ test('a large batch is answered first, and reaches the Inbox with the minute job
   expect(unread).toEqual(Array(8).fill(3));
 });
 
+test('a message that cannot be handled now is still accepted, and arrives later', async () => {
+  const { world, business, meta, page, contactId } = await startConversation();
+  const contact = await business.get('contacts', contactId);
+  await world.server.db.doc(`workspaces/${business.id}/contacts/${contactId}`).delete();
+
+  await meta.write(page, JAMIE, 'Still there?');
+  await business.put('contacts', contact);
+  await world.runMinuteJobs();
+
+  expect(await business.get('conversations', contactId)).toMatchObject({ snippet: 'Still there?' });
+});
+
 test('a reply goes by the Send API, and its echo adds no second bubble', async () => {
   const { world, business, meta, page, personId, reply } = await startConversation();
 

@@ -82,13 +82,12 @@ export function pageOfEdge(request: Request, nodes: object[]) {
 export function createGraphStandIn({ faults }: StandInContext, pages: Pages) {
   const api = Router();
 
-  const actOutFault: RequestHandler = async (request, response, next) => {
+  const actOutFault: RequestHandler = async (_request, response, next) => {
     const fault = await faults.meet('meta');
     const answer = FAULT_ANSWERS[fault];
     if (answer) throw new GraphProblem(...answer);
-    if (fault === 'dropping' && request.method === 'POST' && !request.path.endsWith('/media')) {
-      response.destroy();
-    }
+    // The request is still carried out, but its answer reaches nobody.
+    if (fault === 'dropping') response.destroy();
     next();
   };
 

@@ -43,7 +43,11 @@ async function receive(tenant: Tenant, changes: Changes, sender: Arrival, event:
   });
   const lastMessengerAt = Math.min(event.at, tenant.now());
   if (contact && lastMessengerAt > (contact.lastMessengerAt ?? 0)) {
-    changes.update(doc(tenant, 'contacts', contact.id), { lastMessengerAt });
+    // A merged contact can have two ids, and the window is open for the one that wrote last.
+    changes.update(doc(tenant, 'contacts', contact.id), {
+      messengerId: event.personId,
+      lastMessengerAt,
+    });
   }
 }
 
@@ -114,9 +118,7 @@ async function handlePerson(tenant: Tenant, personId: string, events: MessengerE
 /** Takes each person's events in order, and people side by side. Safe to repeat. */
 export async function handleMessengerEvents(tenant: Tenant, events: MessengerEvent[]) {
   const eventsOf = (personId: string) => events.filter((event) => event.personId === personId);
-  await pMap(
-    new Set(events.map(({ personId }) => personId)),
-    (personId) => handlePerson(tenant, personId, eventsOf(personId)),
-    { stopOnError: false },
+  await pMap(new Set(events.map(({ personId }) => personId)), (personId) =>
+    handlePerson(tenant, personId, eventsOf(personId)),
   );
 }

@@ -7,6 +7,7 @@ import { DAY, type Instant } from '@/domain/core/time';
 import { Changes, expiryAt } from '../core/changes';
 import { privateCollection } from '../core/documents';
 import { drainDue } from '../core/dueWork';
+import { logFailure } from '../core/log';
 import type { Server, Tenant } from '../core/server';
 import type { MessengerEvent } from '../providers/meta/webhook';
 import { findTenantByPage, metaOf } from './access';
@@ -43,6 +44,16 @@ function keepForLater(tenant: Tenant, events: MessengerEvent[]) {
   return changes.commit(tenant);
 }
 
+// After an hour of failed webhooks Meta unsubscribes the page, so we do the retrying ourselves.
+async function handleOrKeep(tenant: Tenant, events: MessengerEvent[]) {
+  try {
+    await handleMessengerEvents(tenant, events);
+  } catch (error) {
+    logFailure('Could not handle Messenger events', error);
+    await keepForLater(tenant, events);
+  }
+}
+
 export function drainMessengerBacklog(server: Server) {
   return drainDue<Parcel>(server, {
     collection: BACKLOG,
@@ -63,7 +74,7 @@ export function messengerHookRoutes(server: Server) {
     .post(PATH, async (request, response) => {
       const eventsByPage = metaOf(server).webhook.readEvents(request);
       const isLarge = [...eventsByPage.values()].flat().length > MAX_HANDLED_AT_ONCE;
-      const take = isLarge ? keepForLater : handleMessengerEvents;
+      const take = isLarge ? keepForLater : handleOrKeep;
       await pMap(eventsByPage, async ([pageId, events]) => {
         const tenant = await findTenantByPage(server, pageId);
         if (tenant) await take(tenant, events);
