@@ -1,12 +1,13 @@
 import ICAL from 'ical.js';
 
 import { publishEvent, registrationPage, saveEvent } from '@/dev/server/events';
+import { publishSequence } from '@/dev/server/sequences';
 import type { EventContent } from '@/domain/events/types';
 import type { FormBlock } from '@/domain/pages/types';
-import { newSequence, newStep } from '@/domain/sequences/content';
 import type { EventTriggerKind } from '@/domain/sequences/types';
 import { ticketUrlOf } from '@/functions/src/events/ticketLinks';
 
+import { email } from './sequences';
 import { startWorld } from './world';
 
 export const emailOf = (name: string) => `${name.toLowerCase()}@example.com`;
@@ -88,24 +89,11 @@ export async function startEvent(details: Partial<EventContent> = {}, form?: Par
 
 export type TestEvent = Awaited<ReturnType<typeof startEvent>>;
 
-export async function addFollowUp(
+export function addFollowUp(
   { business, eventId }: TestEvent,
   kind: EventTriggerKind,
   subject: string,
 ) {
-  const step = newStep({
-    id: 'a',
-    channel: 'email',
-    subject,
-    body: 'Hello',
-    delay: { amount: 0, unit: 'hours' },
-  });
-  const content = newSequence({ title: kind, steps: [step], triggers: [{ kind, eventId }] });
-  await business.put('sequences', {
-    ...(await business.get('events', eventId)),
-    id: kind,
-    content,
-    live: null,
-  });
-  await business.owner.call('publishSequence', { sequenceId: kind });
+  const steps = [email('a', 0, { subject })];
+  return publishSequence(business, { steps, triggers: [{ kind, eventId }] });
 }

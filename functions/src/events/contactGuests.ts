@@ -7,7 +7,7 @@ import { Changes, retryOnConflict } from '../core/changes';
 import { withCounter } from '../core/counter';
 import { collection, doc, exists, read, readList } from '../core/documents';
 import type { Tenant } from '../core/server';
-import { inTurn } from '../core/turns';
+
 import { scheduleChore } from './chores/schedule';
 
 const BEST_FIRST: GuestStatus[] = ['attended', 'going', 'noShow', 'waiting', 'cancelled'];
@@ -17,21 +17,18 @@ function registrationsOfContact(tenant: Tenant, contactId: string) {
 }
 
 function eraseRegistration(tenant: Tenant, { id, eventId }: Registration) {
-  const ref = doc(tenant, 'registrations', id);
-  return inTurn(ref.path, () =>
-    retryOnConflict(async () => {
-      const seen = await read(ref);
-      if (!exists(seen)) return;
-      const changes = new Changes();
-      changes.deleteSeen(seen);
-      scheduleChore(tenant, changes, eventId, { kind: 'fillSeats' });
-      await withCounter(tenant, doc(tenant, 'liveEvents', eventId), (event) => {
-        if (!event) return { result: null, changes };
-        const counts = recount(event.counts, seen.data().status, null);
-        return { result: null, counts: { ...event, counts }, changes };
-      });
-    }),
-  );
+  return retryOnConflict(async () => {
+    const seen = await read(doc(tenant, 'registrations', id));
+    if (!exists(seen)) return;
+    const changes = new Changes();
+    changes.deleteSeen(seen);
+    scheduleChore(tenant, changes, eventId, { kind: 'fillSeats' });
+    await withCounter(tenant, doc(tenant, 'liveEvents', eventId), (event) => {
+      if (!event) return { result: null, changes };
+      const counts = recount(event.counts, seen.data().status, null);
+      return { result: null, counts: { ...event, counts }, changes };
+    });
+  });
 }
 
 /** Takes a purged contact off every guest list, and gives their seats to whoever waits. */

@@ -6,7 +6,7 @@ import { Changes, retryOnConflict } from '../core/changes';
 import { withCounter } from '../core/counter';
 import { doc, readExisting, type Found } from '../core/documents';
 import type { Tenant } from '../core/server';
-import { inTurn } from '../core/turns';
+
 import { scheduleChore } from './chores/schedule';
 import { tellGuest } from './guestMessages';
 import { logGuestActivity, signalStatus, type TimelineEntry } from './milestones';
@@ -27,12 +27,14 @@ async function commitMove(tenant: Tenant, seen: Found<Registration>, move: Move)
   const contact = (await readExisting(doc(tenant, 'contacts', before.contactId), 'contact')).data();
   const version = before.version + (move.notice ? 1 : 0);
   const guest = { contact, registration: { ...before, ...move.patch, status: move.to, version } };
-  const changes = new Changes();
-  const milestones = await signalStatus(tenant, changes, guest);
-  changes.updateSeen(seen, { ...move.patch, status: move.to, version, milestones });
+  const prepared = new Changes();
+  const milestones = await signalStatus(tenant, prepared, guest);
 
   return withCounter(tenant, doc(tenant, 'liveEvents', before.eventId), (event) => {
     if (!event || move.onlyIf?.(event, before) === false) return { result: false };
+    const changes = new Changes();
+    changes.include(prepared);
+    changes.updateSeen(seen, { ...move.patch, status: move.to, version, milestones });
     const notice = move.notice?.(event, before);
     if (notice) tellGuest(tenant, changes, { event, guest, notice, cause: 'status' });
     logGuestActivity(tenant, changes, { event, contactId: contact.id }, move.entry);
@@ -46,14 +48,10 @@ async function commitMove(tenant: Tenant, seen: Found<Registration>, move: Move)
 
 /** Changes a guest's status in one commit with the event's counts and all that follows from it. */
 export function moveGuest(tenant: Tenant, registrationId: string, move: Move) {
-  const ref = doc(tenant, 'registrations', registrationId);
-  // Two moves of one guest must not end up in the counter's same commit.
-  return inTurn(ref.path, () =>
-    retryOnConflict(async () => {
-      const seen = await readExisting(ref, 'registration');
-      const before = seen.data();
-      const hasMoved = move.from.includes(before.status) && (await commitMove(tenant, seen, move));
-      return { before, hasMoved };
-    }),
-  );
+  return retryOnConflict(async () => {
+    const seen = await readExisting(doc(tenant, 'registrations', registrationId), 'registration');
+    const before = seen.data();
+    const hasMoved = move.from.includes(before.status) && (await commitMove(tenant, seen, move));
+    return { before, hasMoved };
+  });
 }

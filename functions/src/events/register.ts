@@ -9,7 +9,7 @@ import { withCounter } from '../core/counter';
 import { doc, read, readExisting, type Seen } from '../core/documents';
 import type { Tenant } from '../core/server';
 import { idFrom } from '../core/tokens';
-import { inTurn } from '../core/turns';
+
 import type { Signal } from '../sequences/signals';
 import { tellGuest } from './guestMessages';
 import { logGuestActivity, signalStatus } from './milestones';
@@ -67,8 +67,8 @@ async function admit(
   const { details, statusIn, how, alsoStage } = application;
   const now = tenant.now();
   const cancelled = seen.data();
-  const changes = new Changes();
-  const { contact = application.contact, signals } = (await alsoStage?.(changes)) ?? {};
+  const prepared = new Changes();
+  const { contact = application.contact, signals } = (await alsoStage?.(prepared)) ?? {};
   const unplaced = {
     ...details,
     ...listingOf(contact, details),
@@ -84,7 +84,7 @@ async function admit(
   };
   const milestones = await signalStatus(
     tenant,
-    changes,
+    prepared,
     { contact, registration: unplaced },
     signals,
   );
@@ -94,6 +94,8 @@ async function admit(
     const lastPlace = event.lastPlace + 1;
     const registration = { ...unplaced, milestones, place: lastPlace };
     const entry = { verb: VERBS[status], detail: how };
+    const changes = new Changes();
+    changes.include(prepared);
     changes.setSeen(seen, registration);
     logGuestActivity(tenant, changes, { event, contactId: contact.id }, entry);
     if (status !== 'attended') stageConfirmation(tenant, changes, event, { registration, contact });
@@ -123,8 +125,7 @@ async function tryToRegister(
 
 /** The one way onto a guest list. Resolves to null for a newcomer who is turned away. */
 export function register(tenant: Tenant, event: LiveEvent, application: Application) {
-  const { path } = registrationDoc(tenant, event.id, application.contact.id);
-  return inTurn(path, () => retryOnConflict(() => tryToRegister(tenant, event, application)));
+  return retryOnConflict(() => tryToRegister(tenant, event, application));
 }
 
 /** Sends the confirmation again, to where the first one went. */

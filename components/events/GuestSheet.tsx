@@ -1,0 +1,78 @@
+import { Column, Detail, Divider, OptionRow, Pill, Row, Sheet, Text } from '@/components/ui';
+import type { Registration } from '@/domain/events/types';
+import { useFormat } from '@/hooks/core/useFormat';
+import { useNavigator } from '@/hooks/core/useNavigator';
+import { useGuestActions, useRegistration } from '@/hooks/useGuests';
+
+import { guestPill } from './pills';
+
+interface Props {
+  guest: Registration;
+  onClose: () => void;
+}
+
+export function GuestSheet({ guest: asListed, onClose }: Props) {
+  const guest = useRegistration(asListed.id).value ?? asListed;
+  const { contactId, contactName, status, email, phone, allowsTexts, answers, attendedAt } = guest;
+  const { copyTicketLink, cancel } = useGuestActions(guest);
+  const { open } = useNavigator();
+  const format = useFormat();
+
+  function openContact() {
+    onClose();
+    open('ContactDetail', { contactId });
+  }
+
+  return (
+    <Sheet title={contactName} onClose={onClose}>
+      <Row>
+        <Pill {...guestPill(status)} />
+      </Row>
+      <Column gap="sm">
+        {email && <Detail icon="mail-outline" text={email} />}
+        {phone && (
+          <Detail
+            icon="call-outline"
+            text={`${format.phone(phone)}${allowsTexts ? '' : ' · no texts'}`}
+          />
+        )}
+        <Detail icon="create-outline" text={`Signed up: ${format.dateTime(guest.registeredAt)}`} />
+        {attendedAt !== null && (
+          <Detail
+            icon="checkmark-circle-outline"
+            text={`Checked in: ${format.dateTime(attendedAt)}`}
+          />
+        )}
+      </Column>
+      {answers.map(({ question, answer }, index) => (
+        <Column key={index} gap="none">
+          <Text variant="small" color="muted">
+            {question}
+          </Text>
+          <Text selectable>{answer}</Text>
+        </Column>
+      ))}
+      <Divider />
+      <Column gap="none">
+        <OptionRow icon="person-outline" label="Open contact" onPress={openContact} />
+        {status !== 'cancelled' && (
+          <OptionRow
+            icon="link-outline"
+            label="Copy ticket link"
+            disabled={copyTicketLink.isRunning}
+            onPress={copyTicketLink.run}
+          />
+        )}
+        {(status === 'going' || status === 'waiting') && (
+          <OptionRow
+            icon="close-circle-outline"
+            label="Cancel registration"
+            disabled={cancel.isRunning}
+            onPress={cancel.run}
+            isDestructive
+          />
+        )}
+      </Column>
+    </Sheet>
+  );
+}

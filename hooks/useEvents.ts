@@ -1,0 +1,102 @@
+import { slugify } from '@/domain/core/text';
+import { liveEventsQuery, unpublishedEventsQuery } from '@/domain/events/queries';
+import { guestsToTell } from '@/domain/events/seats';
+import type { EventDraft, LiveEvent } from '@/domain/events/types';
+import { eventPageContent } from '@/domain/pages/templates';
+import { showDone } from '@/services/toast';
+
+import { useAction } from './core/useAction';
+import { useConfirm } from './core/useConfirm';
+import { useDocument } from './core/useDocument';
+import { useList } from './core/useList';
+import { useNavigator } from './core/useNavigator';
+import { useServer } from './core/useServer';
+import { useCreateDraft, useDraft, useDraftList } from './useDrafts';
+
+export function useLiveEvent(eventId: string | null) {
+  return useDocument('liveEvents', eventId);
+}
+
+export function useLiveEventList(isPast: boolean) {
+  return useList(liveEventsQuery({ isPast }));
+}
+
+export function useUnpublishedEventList() {
+  return useDraftList(unpublishedEventsQuery);
+}
+
+export function eventSlugOf(title: string): string {
+  return slugify(title) || 'event';
+}
+
+/** An event's draft and its page's, which are saved and first published together. */
+export function useEventDrafts(eventId: string) {
+  const call = useServer();
+  const createPage = useCreateDraft('pages');
+  const event = useDraft('events', eventId);
+  const page = useDraft('pages', eventId);
+  const flush = () => Promise.all([event.flush(), page.flush()]);
+
+  // The copy that a lost save leaves behind comes without a page.
+  function ensurePage() {
+    const title = event.value?.content.title;
+    if (page.value === null && event.isMine && title) {
+      createPage(eventPageContent(title, eventSlugOf(title)), eventId);
+    }
+  }
+
+  async function publish() {
+    ensurePage();
+    await flush();
+    await call('publishEvent', { eventId });
+  }
+
+  return { event, page, flush, ensurePage, publish };
+}
+
+export function useEventActions({ id: eventId, content }: EventDraft) {
+  const call = useServer();
+  const confirm = useConfirm();
+  const navigator = useNavigator();
+  const drafts = useEventDrafts(eventId);
+
+  return {
+    page: drafts.page.value,
+    isMine: drafts.event.isMine,
+    openPage() {
+      drafts.ensurePage();
+      navigator.open('PageEditor', { pageId: eventId });
+    },
+    publish: useAction(async () => {
+      await drafts.publish();
+      showDone('Your event is open for sign-ups');
+    }),
+    cancel: useAction(async (event: LiveEvent) => {
+      const guests = guestsToTell(event);
+      const isSure = await confirm({
+        title: `Cancel ${event.title}?`,
+        message: `${guests ? `${guests} will be told. ` : ''}Sign-ups and reminders end. This can't be undone.`,
+        confirmLabel: 'Cancel event',
+        cancelLabel: 'Keep it',
+        isDestructive: true,
+      });
+      if (isSure) await call('cancelEvent', { eventId });
+    }),
+    remove: useAction(async () => {
+      const isSure = await confirm({
+        title: `Delete ${content.title}?`,
+        message: "Its registration page goes with it. This can't be undone.",
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      });
+      if (!isSure) return;
+      await drafts.flush();
+      await call('deleteEvent', { eventId });
+      drafts.event.forget();
+      drafts.page.forget();
+      navigator.back();
+    }),
+  };
+}
+
+export type EventActions = ReturnType<typeof useEventActions>;
