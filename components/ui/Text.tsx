@@ -23,7 +23,7 @@ export function Text({ variant = 'body', color = 'text', centered, fill, style, 
         typography[variant],
         { color: colorOf(palette, color), flexShrink: 1, minWidth: 0 },
         centered && { textAlign: 'center' },
-        fill && { flex: 1 },
+        fill && { flexGrow: 1, flexBasis: 0 },
         style,
       ]}
     />

@@ -21,6 +21,8 @@ function whenText(change: (text: string) => string | null) {
   return (value: unknown) => (typeof value === 'string' ? change(value) : value);
 }
 
+const toCapitals = whenText((typed) => typed.toUpperCase());
+
 function text(maxLength: number) {
   return string()
     .typeError('Enter text')
@@ -125,11 +127,11 @@ export function timeZoneField() {
 }
 
 export function countryField() {
-  return lineField(2).uppercase().test('country', 'Choose a country', isCountry);
+  return lineField(2).transform(toCapitals).test('country', 'Choose a country', isCountry);
 }
 
 export function currencyField() {
-  return lineField(3).uppercase().test('currency', 'Choose a currency', isCurrency);
+  return lineField(3).transform(toCapitals).test('currency', 'Choose a currency', isCurrency);
 }
 
 /** Cleans `input` by its schema, or refuses with the first problem and the field it is in. */

@@ -91,6 +91,10 @@ const CONFLICTS: unknown[] = [
   GrpcStatus.ABORTED,
 ];
 
+export function isConflict(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && CONFLICTS.includes(error.code);
+}
+
 export function retryOnConflict<Result>(work: () => Promise<Result>): Promise<Result> {
   return pRetry(work, {
     retries: 40,
@@ -98,7 +102,7 @@ export function retryOnConflict<Result>(work: () => Promise<Result>): Promise<Re
     maxTimeout: 400,
     factor: 1.4,
     randomize: true,
-    shouldRetry: ({ error }) => 'code' in error && CONFLICTS.includes(error.code),
+    shouldRetry: ({ error }) => isConflict(error),
   });
 }
 

@@ -1,7 +1,7 @@
 import { GrpcStatus, type DocumentData } from 'firebase-admin/firestore';
 
-import { Changes } from './changes';
-import { read, type Ref } from './documents';
+import { Changes, isConflict } from './changes';
+import { read, type Ref, type Seen } from './documents';
 import type { Server } from './server';
 import { inTurn } from './turns';
 
@@ -24,10 +24,11 @@ interface Group {
 const MAX_GROUP_SIZE = 50;
 const waitingGroups = new Map<string, Group>();
 
-async function commitGroup(server: Server, ref: Ref<DocumentData>, deciders: Group['deciders']) {
-  const seen = await read(ref).finally(() => {
-    if (waitingGroups.get(ref.path)?.deciders === deciders) waitingGroups.delete(ref.path);
-  });
+async function decideAndCommit(
+  server: Server,
+  seen: Seen<DocumentData>,
+  deciders: Group['deciders'],
+) {
   const changes = new Changes();
   let counts = seen.data() ?? null;
   let hasWrites = false;
@@ -48,6 +49,22 @@ async function commitGroup(server: Server, ref: Ref<DocumentData>, deciders: Gro
   return results;
 }
 
+async function commitGroup(server: Server, ref: Ref<DocumentData>, deciders: Group['deciders']) {
+  let seen = await read(ref).finally(() => {
+    if (waitingGroups.get(ref.path)?.deciders === deciders) waitingGroups.delete(ref.path);
+  });
+  // Losing the counter to another process costs one more read here, and not every caller's reads.
+  for (;;) {
+    try {
+      return await decideAndCommit(server, seen, deciders);
+    } catch (error) {
+      const latest = isConflict(error) ? await read(ref) : seen;
+      if (latest.updateTime?.valueOf() === seen.updateTime?.valueOf()) throw error;
+      seen = latest;
+    }
+  }
+}
+
 function groupToJoin(server: Server, ref: Ref<DocumentData>): Group {
   const waiting = waitingGroups.get(ref.path);
   if (waiting && waiting.deciders.length < MAX_GROUP_SIZE) return waiting;
@@ -61,8 +78,8 @@ function groupToJoin(server: Server, ref: Ref<DocumentData>): Group {
  * Decides on a shared counter, such as seats or a day's sends, exactly and without locks. Callers
  * in one process line up and share one read and one commit, so a crowd costs little more than one.
  *
- * `decide` must not throw. A commit that loses to another process rejects with a conflict, so call
- * this inside `retryOnConflict`, together with the reads that the decision rests on.
+ * `decide` may run more than once, and must not throw. If its own changes conflict this rejects,
+ * so call it inside `retryOnConflict`, together with the reads that the decision rests on.
  */
 export async function withCounter<Counts extends DocumentData, Result>(
   server: Server,
