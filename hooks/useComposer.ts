@@ -1,24 +1,19 @@
 import { useState } from 'react';
 
-import type { Contact } from '@/domain/contacts/types';
 import { countOf } from '@/domain/core/text';
-import { whyBlocked } from '@/domain/messages/reachability';
 import {
   CHANNEL_LABELS,
   MAX_BODY_LENGTH,
   MAX_SUBJECT_LENGTH,
   SEND_CHANNELS,
-  type Conversation,
   type SendChannel,
 } from '@/domain/messages/types';
 import type { MergeValues } from '@/domain/sequences/mergeFields';
 import { newId } from '@/services/ids';
 
-import { useNow } from './core/useFormat';
 import { useKeptText } from './core/useKeptState';
 import { useOutbox } from './core/useOutbox';
-import { useSession } from './core/useSession';
-import { useDeployment } from './useDeployment';
+import { useChannelChoice, type Recipient } from './useChannelChoice';
 import { useMergeFields } from './useMergeFields';
 
 /** A conversation has no page or event, so a template's fields for them are left to the writer. */
@@ -30,29 +25,10 @@ const BLANKS = {
   ticket_link: '[ticket link]',
 } satisfies MergeValues;
 
-/** Why each channel cannot reach the contact, or null where it can. */
-export type ChannelBlocks = Record<SendChannel, string | null>;
-
-export interface ComposerTarget {
-  contact: Contact;
-  conversation: Conversation | null | undefined;
+export interface ComposerTarget extends Recipient {
+  contactId: string;
   /** The channel that the person came here to write on. */
   wanted?: SendChannel;
-}
-
-function useChannelBlocks(contact: Contact): ChannelBlocks {
-  const { workspace } = useSession();
-  const now = useNow();
-  const noMailServer = useDeployment()?.email === null ? 'Not connected' : null;
-  const why = (channel: SendChannel) => whyBlocked(channel, contact, workspace, now);
-  return { sms: why('sms'), email: why('email') ?? noMailServer, messenger: why('messenger') };
-}
-
-/** The channel that the conversation is on if it is open, or else the first that is. */
-function suggestChannel({ contact, conversation }: ComposerTarget, blocks: ChannelBlocks) {
-  const open = SEND_CHANNELS.filter((channel) => blocks[channel] === null);
-  const current = open.find((channel) => channel === conversation?.channel);
-  return current ?? open[0] ?? (contact.phone ? 'sms' : 'email');
 }
 
 function findProblem(channel: SendChannel, subject: string, body: string): string | null {
@@ -64,17 +40,16 @@ function findProblem(channel: SendChannel, subject: string, body: string): strin
 }
 
 export function useComposer(target: ComposerTarget) {
-  const contactId = target.contact.id;
+  const { contactId } = target;
   const outbox = useOutbox('sendMessage');
-  const blocks = useChannelBlocks(target.contact);
+  const { blocks, suggested } = useChannelChoice(target);
   const fill = useMergeFields(target.contact);
   const [body, keepBody] = useKeptText(`message ${contactId}`);
   const [subject, setSubject] = useKeptText(`subject ${contactId}`);
   // Words stay on the channel that they were typed for, whatever arrives meanwhile.
   const [typedFor, setTypedFor] = useKeptText(`channel ${contactId}`);
   const [chosen, setChosen] = useState(target.wanted);
-  const channel =
-    chosen ?? SEND_CHANNELS.find((each) => each === typedFor) ?? suggestChannel(target, blocks);
+  const channel = chosen ?? SEND_CHANNELS.find((each) => each === typedFor) ?? suggested;
 
   const content = { channel, subject: channel === 'email' ? subject : '', body: body.trim() };
   const problem = findProblem(channel, content.subject, content.body);

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { contactSchema } from '@/domain/contacts/callables';
+import { contactSchema, messengerContactSchema } from '@/domain/contacts/callables';
 import type { ContactFields } from '@/domain/contacts/edit';
 import type { Contact } from '@/domain/contacts/types';
 import { Refusal } from '@/domain/core/refusal';
@@ -51,7 +51,8 @@ export function useContactForm(contact: Contact | null) {
     tags: contact?.tags ?? [],
     source: contact?.source ?? '',
   };
-  const form = useSchemaForm(contactSchema, initial, (fields) => {
+  const schema = contact?.messengerId ? messengerContactSchema : contactSchema;
+  const form = useSchemaForm(schema, initial, (fields) => {
     const finish = insteadOfSaving.current ?? save;
     insteadOfSaving.current = null;
     return finish(fields);

@@ -1,5 +1,3 @@
-import { useDeferredValue } from 'react';
-
 import {
   contactsQuery,
   MAX_CONTACTS_COUNTED,
@@ -9,6 +7,7 @@ import { countOf, formatCount } from '@/domain/core/text';
 
 import { useKeptState } from './core/useKeptState';
 import { useCount, useList } from './core/useList';
+import { useSettledSearch } from './useSettledSearch';
 
 const EVERYONE: ContactFilters = { search: '', stage: null, tag: null };
 
@@ -21,7 +20,8 @@ function describeCount(count: number | undefined): string | null {
 
 export function useContactList() {
   const [filters, setFilters] = useKeptState('contacts.filters', EVERYONE);
-  const { search, stage, tag } = useDeferredValue(filters);
+  const { stage, tag } = filters;
+  const search = useSettledSearch(filters.search);
   const query = contactsQuery({ search, stage, tag });
   const found = useList(query);
   // The query cannot look for a tag and search at once, so then the tag is looked for here.

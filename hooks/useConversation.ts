@@ -2,11 +2,13 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
+import type { Contact } from '@/domain/contacts/types';
 import type { Conversation } from '@/domain/messages/types';
 import { showError } from '@/services/toast';
 
 import { useAction, useHopefulEdit } from './core/useAction';
 import { useDocument } from './core/useDocument';
+import type { Loadable } from './core/useLive';
 import { useServer } from './core/useServer';
 import { useIsOnline } from './core/useStore';
 
@@ -27,6 +29,17 @@ function useMarkReadWhileInView(contactId: string, conversation: Conversation | 
   useEffect(() => {
     if (canMark && unreadCount > 0) call('markConversationRead', { contactId }).catch(showError);
   }, [call, contactId, canMark, unreadCount]);
+}
+
+/** Who a conversation is with. Until their contact is here, their row of the Inbox will do. */
+export function useConversationPartner(
+  contactId: string,
+): Loadable<{ name: string; contact?: Contact } | null> {
+  const { value: contact, ...source } = useDocument('contacts', contactId);
+  const row = useDocument('conversations', contactId).value;
+  const known = contact && { name: contact.name, contact };
+  const canStandIn = contact === undefined && source.error === null;
+  return { ...source, value: canStandIn && row ? { name: row.contactName } : known };
 }
 
 export function useConversation(contactId: string) {

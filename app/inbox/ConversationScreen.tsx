@@ -4,44 +4,55 @@ import { ConversationActions } from '@/components/inbox/ConversationActions';
 import { Thread } from '@/components/inbox/Thread';
 import { StoppedByReplyNote } from '@/components/sequences/StoppedByReplyNote';
 import { LoadedScreen, Screen } from '@/components/ui';
-import type { ScreenProps } from '@/constants/routes';
+import type { Routes, ScreenProps } from '@/constants/routes';
 import type { Contact } from '@/domain/contacts/types';
-import type { SendChannel } from '@/domain/messages/types';
-import { useContact } from '@/hooks/useContacts';
-import { useConversation } from '@/hooks/useConversation';
+import { useConversation, useConversationPartner } from '@/hooks/useConversation';
 import { useMemberName } from '@/hooks/useMembers';
 
-function Conversation({ contact, wanted }: { contact: Contact; wanted?: SendChannel }) {
-  const { conversation, assign } = useConversation(contact.id);
+type Props = Routes['Conversation'] & { name: string; contact?: Contact };
+
+function Conversation({ contactId, channel, name, contact }: Props) {
+  const { conversation, assign } = useConversation(contactId);
   const assigneeId = conversation?.assigneeId ?? null;
   const assignee = useMemberName(assigneeId) ?? 'a teammate';
   return (
     <Screen
-      title={contact.name}
+      title={name}
       subtitle={conversation && (assigneeId ? `Assigned to ${assignee}` : 'Unassigned')}
       actions={
-        <ConversationActions contact={contact} assigneeId={assigneeId} onAssign={assign.run} />
+        <ConversationActions
+          contactId={contactId}
+          hasPhone={Boolean(contact?.phone)}
+          assigneeId={assigneeId}
+          onAssign={assign.run}
+        />
       }
       footer={
-        contact.deletedAt === null ? (
-          <>
-            <StoppedByReplyNote contactId={contact.id} />
-            <Composer contact={contact} conversation={conversation} wanted={wanted} />
-          </>
-        ) : (
+        contact?.deletedAt ? (
           <DeletedBanner contact={contact} />
+        ) : (
+          <>
+            <StoppedByReplyNote contactId={contactId} />
+            <Composer
+              contactId={contactId}
+              contact={contact}
+              conversation={conversation}
+              wanted={channel}
+            />
+          </>
         )
       }
     >
-      <Thread contact={contact} />
+      <Thread contactId={contactId} contact={contact} />
     </Screen>
   );
 }
 
 export function ConversationScreen({ route: { params } }: ScreenProps<'Conversation'>) {
+  const source = useConversationPartner(params.contactId);
   return (
-    <LoadedScreen title="Conversation" noun="contact" source={useContact(params.contactId)}>
-      {(contact) => <Conversation contact={contact} wanted={params.channel} />}
+    <LoadedScreen title="Conversation" noun="contact" source={source}>
+      {(partner) => <Conversation {...params} {...partner} />}
     </LoadedScreen>
   );
 }

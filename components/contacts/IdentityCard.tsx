@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import {
   Avatar,
@@ -14,7 +15,7 @@ import {
   Touchable,
 } from '@/components/ui';
 import { CHANNEL_ICONS } from '@/constants/icons';
-import { size } from '@/constants/theme';
+import { size, space } from '@/constants/theme';
 import { addressesOf } from '@/domain/contacts/addresses';
 import { STAGE_LABELS, type Contact } from '@/domain/contacts/types';
 import { useFormat } from '@/hooks/core/useFormat';
@@ -52,7 +53,7 @@ export function IdentityCard({ contact }: { contact: Contact }) {
   const format = useFormat();
   const addresses = addressesOf(contact).filter(({ channel }) => channel !== 'messenger');
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row gap="md">
         <Avatar name={contact.name} size={52} />
         <Column gap="none" fill>
@@ -61,22 +62,20 @@ export function IdentityCard({ contact }: { contact: Contact }) {
             {`Added ${format.date(contact.createdAt)}`}
           </Text>
         </Column>
-        <StagePicker contact={contact} />
       </Row>
-      {contact.tags.length > 0 && (
-        <Row gap="xs" wrap>
-          {contact.tags.map((tag) => (
-            <Pill key={tag} label={tag} tone="grey" plain />
-          ))}
-        </Row>
-      )}
+      <Row gap="xs" wrap>
+        <StagePicker contact={contact} />
+        {contact.tags.map((tag) => (
+          <Pill key={tag} label={tag} tone="grey" plain />
+        ))}
+      </Row>
       <Divider />
       <Column gap="none">
         {addresses.map((address) => (
           <AddressRow key={address.value} contact={contact} address={address} />
         ))}
         {contact.messengerId !== null && (
-          <Row gap="md" style={{ minHeight: size.touch }}>
+          <Row gap="md" style={styles.messenger}>
             <Icon name={CHANNEL_ICONS.messenger} size={18} color="muted" />
             <Text>Writes on Messenger</Text>
           </Row>
@@ -85,3 +84,8 @@ export function IdentityCard({ contact }: { contact: Contact }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: space.xs + 2, paddingBottom: space.xs + 2 },
+  messenger: { minHeight: size.touch },
+});

@@ -7,10 +7,10 @@ import { space } from '@/constants/theme';
 import type { Contact } from '@/domain/contacts/types';
 import { addressOn } from '@/domain/messages/reachability';
 import { CHANNEL_LABELS, SEND_CHANNELS, type SendChannel } from '@/domain/messages/types';
-import type { ChannelBlocks } from '@/hooks/useComposer';
+import type { ChannelBlocks } from '@/hooks/useChannelChoice';
 
 interface Props {
-  contact: Contact;
+  contact?: Contact;
   value: SendChannel;
   blocks: ChannelBlocks;
   onChange: (channel: SendChannel) => void;
@@ -20,7 +20,9 @@ interface Props {
 export function ChannelSwitch({ contact, value, blocks, onChange }: Props) {
   const [explainsAll, setExplainsAll] = useState(false);
   const blocked = SEND_CHANNELS.filter((channel) => blocks[channel] !== null);
-  const surprising = blocked.filter((channel) => channel === value || addressOn(channel, contact));
+  const surprising = blocked.filter(
+    (channel) => channel === value || (contact && addressOn(channel, contact)),
+  );
 
   return (
     <Column gap="xs" style={styles.switch}>

@@ -21,7 +21,7 @@ export function Composer(target: ComposerTarget) {
   const isEmail = composer.channel === 'email';
   const theirSubject = conversation?.lastEmail?.subject.replace(/^re:\s*/i, '');
   const placeholder = {
-    sms: contact.phone && `Text ${format.phone(contact.phone)}`,
+    sms: contact?.phone && `Text ${format.phone(contact.phone)}`,
     email: 'Write an email',
     messenger: 'Reply on Messenger',
   }[composer.channel];

@@ -3,18 +3,17 @@ import { useState } from 'react';
 import { MemberPicker } from '@/components/team/MemberField';
 import { IconButton, MenuButton } from '@/components/ui';
 import { SECTIONS } from '@/constants/sections';
-import type { Contact } from '@/domain/contacts/types';
 import { useNavigator } from '@/hooks/core/useNavigator';
 import { useIsOnline } from '@/hooks/core/useStore';
 
 interface Props {
-  contact: Contact;
+  contactId: string;
+  hasPhone: boolean;
   assigneeId: string | null;
   onAssign: (memberId: string | null) => unknown;
 }
 
-export function ConversationActions({ contact, assigneeId, onAssign }: Props) {
-  const contactId = contact.id;
+export function ConversationActions({ contactId, hasPhone, assigneeId, onAssign }: Props) {
   const { open } = useNavigator();
   const isOnline = useIsOnline();
   const [isAssigning, setIsAssigning] = useState(false);
@@ -34,7 +33,7 @@ export function ConversationActions({ contact, assigneeId, onAssign }: Props) {
             icon: SECTIONS.tasks.icon,
             onPress: () => open('TaskForm', { contactId }),
           },
-          contact.phone !== null && {
+          hasPhone && {
             label: 'Call',
             icon: SECTIONS.calls.icon,
             disabled: !isOnline,

@@ -1,4 +1,5 @@
 import { Icon, Row, Text, Touchable } from '@/components/ui';
+import { space } from '@/constants/theme';
 
 interface Props {
   reason: string | null;
@@ -15,7 +16,7 @@ export function FailureNote({ reason, isRetrying, onRetry, onDiscard }: Props) {
           {reason}
         </Text>
       )}
-      <Row gap="lg">
+      <Row gap="lg" style={{ marginBottom: -space.sm }}>
         <Touchable aria-label="Failed — retry" disabled={isRetrying} onPress={onRetry}>
           <Row gap="xs">
             <Icon name="refresh" size={16} color="danger" />

@@ -8,11 +8,18 @@ import { useFormat } from '@/hooks/core/useFormat';
 
 import { Bubble } from './Bubble';
 
-export function InboundBubble({ message, contact }: { message: InboundMessage; contact: Contact }) {
+export function InboundBubble({
+  message,
+  contact,
+}: {
+  message: InboundMessage;
+  contact?: Contact;
+}) {
   const { channel, address, subject, fullText, attachmentNames } = message;
   const format = useFormat();
   const [isWholeShown, setIsWholeShown] = useState(false);
-  const isFromElsewhere = channel !== 'messenger' && address !== addressOn(channel, contact);
+  const isFromElsewhere =
+    contact && channel !== 'messenger' && address !== addressOn(channel, contact);
   const facts = [
     format.time(message.createdAt),
     message.isAutomatic && 'Automatic reply',

@@ -22,6 +22,7 @@ export function OutboundBubble({ message }: { message: OutboundMessage }) {
   const author = useMemberName(isMine ? null : sentByMemberId);
   const retry = useRetryMessage(message.id);
   const cause = originLabel(message.origin);
+  const isFromFacebook = message.channel === 'messenger' && sentByMemberId === null;
   const progress = {
     queued: 'Queued',
     sent: `Sent ${time}`,
@@ -30,7 +31,11 @@ export function OutboundBubble({ message }: { message: OutboundMessage }) {
   }[status];
 
   return (
-    <Bubble look={lookOf(message)} message={message} facts={[author, progress]}>
+    <Bubble
+      look={lookOf(message)}
+      message={message}
+      facts={[isFromFacebook ? 'Written on Facebook' : author, progress]}
+    >
       {cause !== null && <Detail icon="flash-outline" color="primary" text={cause} />}
       {status === 'queued' && reason !== null && (
         <Detail icon="time-outline" color="amber" text={reason} />

@@ -22,7 +22,7 @@ function timeOf(entry: Entry) {
   return 'queuedAt' in entry ? entry.queuedAt : entry.createdAt;
 }
 
-function ThreadEntry({ entry, contact }: { entry: Entry; contact: Contact }) {
+function ThreadEntry({ entry, contact }: { entry: Entry; contact?: Contact }) {
   if ('queuedAt' in entry) return <UnsentBubble unsent={entry} />;
   if (entry.channel === 'call') return <CallEntry callId={entry.callId} />;
   if (entry.direction === 'in') return <InboundBubble message={entry} contact={contact} />;
@@ -30,8 +30,8 @@ function ThreadEntry({ entry, contact }: { entry: Entry; contact: Contact }) {
 }
 
 /** Drawn upside down, so that it opens at the newest message and loads older ones at the top. */
-export function Thread({ contact }: { contact: Contact }) {
-  const { messages, unsent } = useThread(contact.id);
+export function Thread({ contactId, contact }: { contactId: string; contact?: Contact }) {
+  const { messages, unsent } = useThread(contactId);
   const format = useFormat();
   const list = useRef<FlatList<Entry>>(null);
   const entries: Entry[] = [...[...unsent].reverse(), ...(messages.value ?? [])];

@@ -13,16 +13,21 @@ import {
 
 import { MAX_NAME_LENGTH, STAGES, TEXT_CONSENTS } from './types';
 
-export const contactSchema = object({
+/** Someone who writes on Messenger can be reached with neither a phone nor an email. */
+export const messengerContactSchema = object({
   name: lineField(MAX_NAME_LENGTH).required('Add a name'),
+  phone: phoneField(),
+  email: emailField(),
+  tags: tagsField(),
+  source: lineField(200),
+});
+
+export const contactSchema = messengerContactSchema.shape({
   phone: phoneField().test(
     'reachable',
     'Add phone or email',
     (phone, { parent }) => Boolean(phone) || Boolean(parent.email),
   ),
-  email: emailField(),
-  tags: tagsField(),
-  source: lineField(200),
 });
 
 const aboutContact = { contactId: idField('Choose a contact') };
@@ -31,7 +36,11 @@ const phoneOrEmail = choiceField(['sms', 'email']);
 
 export const contactCallables = {
   /** Creates the contact or edits it. The app picks the id, so a double tap makes one. */
-  saveContact: { access: 'member', input: contactSchema.shape(aboutContact), output: returns() },
+  saveContact: {
+    access: 'member',
+    input: messengerContactSchema.shape(aboutContact),
+    output: returns(),
+  },
   setContactStage: {
     access: 'member',
     input: object({ ...aboutContact, stage: choiceField(STAGES) }),

@@ -13,15 +13,21 @@ import {
 import { createBusiness } from './support/business';
 import { sentTo, textBusiness } from './support/simulator';
 
-async function openConversationInAirplaneMode() {
+async function openInboxWithMaya() {
   const business = await createBusiness();
   const maya = await business.addContact();
   await openApp(business.owner);
   await textBusiness(business, maya.phone, 'When can you come?');
+  await expectText('When can you come?');
+  return { business, maya };
+}
+
+async function readThenGoOffline() {
+  const started = await openInboxWithMaya();
   await tap(/^Maya Chen/);
   await expectText(/^SMS · /);
   await setAirplaneMode(true);
-  return { business, maya };
+  return started;
 }
 
 async function send(text) {
@@ -30,8 +36,10 @@ async function send(text) {
 }
 
 test('acceptance check 11, offline queue: a text shows queued, and sent after reconnecting', async () => {
-  const { maya } = await openConversationInAirplaneMode();
+  const { maya } = await openInboxWithMaya();
+  await setAirplaneMode(true);
 
+  await tap(/^Maya Chen/);
   await send('Tomorrow at nine');
   await expectText('SMS · Queued');
   expect(await sentTo(maya.phone)).toEqual([]);
@@ -42,7 +50,7 @@ test('acceptance check 11, offline queue: a text shows queued, and sent after re
 });
 
 test('a restart in airplane mode loses neither the saved copy nor the order of queued texts', async () => {
-  const { maya } = await openConversationInAirplaneMode();
+  const { maya } = await readThenGoOffline();
   await send('First');
   await send('Second');
   await waitFor(async () => expect(await readStored('outbox')).toContain('Second'));
@@ -63,7 +71,7 @@ test('a restart in airplane mode loses neither the saved copy nor the order of q
 });
 
 test('a text queued for someone who opts out meanwhile fails, and the Inbox says so', async () => {
-  const { business, maya } = await openConversationInAirplaneMode();
+  const { business, maya } = await readThenGoOffline();
   await send('Tomorrow at nine');
   await business.owner.call('setOptOut', { contactId: maya.id, channel: 'sms', isOut: true });
 

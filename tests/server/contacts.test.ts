@@ -28,6 +28,23 @@ describe('saving', () => {
     );
   });
 
+  test('a contact with neither a phone nor an email is refused', async () => {
+    const { business, contact } = await startWithContact();
+
+    await expect(edit(business, contact, { phone: null, email: null })).rejects.toThrow(
+      'Add phone or email',
+    );
+  });
+
+  test('someone who writes on Messenger needs neither', async () => {
+    const { business, contact } = await startWithContact();
+    await business.put('contacts', { ...contact, messengerId: '4711' });
+
+    await edit(business, contact, { phone: null, email: null });
+
+    expect(await business.get('contacts', contact.id)).toMatchObject({ phone: null, email: null });
+  });
+
   test('a new name shows in the Inbox too', async () => {
     const { business, contact } = await startWithContact();
 

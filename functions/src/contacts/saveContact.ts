@@ -1,7 +1,9 @@
 import type { InputOf } from '@/domain/callables';
 import { addressesOf, isSameAddress } from '@/domain/contacts/addresses';
+import { contactSchema } from '@/domain/contacts/callables';
 import { afterEdit, type ContactFields } from '@/domain/contacts/edit';
 import type { Contact } from '@/domain/contacts/types';
+import { parseInput } from '@/domain/core/fields';
 import { Refusal } from '@/domain/core/refusal';
 
 import { atomically, type Changes } from '../core/changes';
@@ -59,6 +61,7 @@ export function saveContact(caller: Caller, { contactId, ...typed }: InputOf<'sa
   const fields = { ...typed, source: typed.source || 'Added by hand' };
   return atomically(caller, async (changes) => {
     const seen = await read(doc(caller, 'contacts', contactId));
+    if (!seen.data()?.messengerId) parseInput(contactSchema, fields, caller.workspace);
     const contact = exists(seen)
       ? await editContact(caller, changes, seen, fields)
       : await addContact(caller, changes, contactId, fields);
