@@ -69,7 +69,7 @@ export function useRemoveSalesCall({ id: salesCallId, contactName }: SalesCall) 
   return useAction(async () => {
     const isSure = await confirm({
       title: 'Remove this call?',
-      message: `It comes off the calendar. ${contactName} is not told.`,
+      message: `No message is sent, so let ${contactName} know yourself.`,
       confirmLabel: 'Remove',
       isDestructive: true,
     });

@@ -18,10 +18,11 @@ export function BookingForm(start: BookingStart) {
   return (
     <FormScreen
       title={isMoving ? 'Move call' : 'Book call'}
+      subtitle={start.booked?.contactName}
       form={form}
       saveLabel={isMoving ? 'Save call' : 'Book call'}
     >
-      <ContactField label="Contact" disabled={isMoving} {...form.field('contactId')} />
+      {!isMoving && <ContactField label="Contact" {...form.field('contactId')} />}
       <MemberField label="Member" {...form.field('memberId')} />
       <DateTimeField label="Start" hint={`${zoneCity(timezone)} time`} {...form.field('startAt')} />
       {hasStarted(form.values, now) && (

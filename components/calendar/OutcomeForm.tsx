@@ -1,3 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+
 import { Chip, Field, FormScreen, Row, TextField } from '@/components/ui';
 import { OUTCOME_LABELS, OUTCOMES, type SalesCall } from '@/domain/calendar/types';
 import { useOutcomeForm } from '@/hooks/useSalesCalls';
@@ -12,15 +14,16 @@ export function OutcomeForm({ call }: { call: SalesCall }) {
     <FormScreen title="Sales call" form={form} saveLabel="Save outcome">
       <SalesCallSummary call={call} />
       <Field label="Outcome">
-        <Row wrap>
+        <Row wrap style={styles.choices}>
           {OUTCOMES.map((outcome) => (
-            <Chip
-              key={outcome}
-              label={OUTCOME_LABELS[outcome]}
-              tone={OUTCOME_TONES[outcome]}
-              selected={outcome === chosen}
-              onPress={() => choose(outcome)}
-            />
+            <View key={outcome} style={styles.choice}>
+              <Chip
+                label={OUTCOME_LABELS[outcome]}
+                tone={OUTCOME_TONES[outcome]}
+                selected={outcome === chosen}
+                onPress={() => choose(outcome)}
+              />
+            </View>
           ))}
         </Row>
       </Field>
@@ -28,3 +31,8 @@ export function OutcomeForm({ call }: { call: SalesCall }) {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  choices: { rowGap: 0 },
+  choice: { flexGrow: 1, flexBasis: '40%' },
+});

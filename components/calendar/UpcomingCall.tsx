@@ -30,7 +30,7 @@ export function UpcomingCall({ call }: { call: SalesCall }) {
             </Text>
           </Card>
         ) : null}
-        <Banner tone="grey" text="You can record the outcome once the call has started." />
+        <Banner tone="grey" text="Record the outcome here once it starts." />
       </ScrollBody>
     </Screen>
   );

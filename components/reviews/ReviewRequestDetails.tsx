@@ -1,8 +1,9 @@
 import { ContactLink } from '@/components/sales/ContactLink';
 import { HistoryCard } from '@/components/sales/HistoryCard';
 import { Banner, Card, ScrollBody, SectionHeading, Text } from '@/components/ui';
-import { CHANNEL_LABELS, type OutboundMessage } from '@/domain/messages/types';
+import type { OutboundMessage } from '@/domain/messages/types';
 import type { ReviewRequest } from '@/domain/reviews/types';
+import { LINK_CHANNEL_LABELS, withoutLink } from '@/domain/sales/linkMessage';
 import { useNavigator } from '@/hooks/core/useNavigator';
 import { useReviewMessage } from '@/hooks/useReviews';
 
@@ -34,10 +35,10 @@ export function ReviewRequestDetails({ request }: { request: ReviewRequest }) {
       />
       {message && (
         <>
-          <SectionHeading title={CHANNEL_LABELS[message.channel]} />
+          <SectionHeading title={LINK_CHANNEL_LABELS[request.channel]} />
           <Card>
             {message.subject ? <Text variant="strong">{message.subject}</Text> : null}
-            <Text color="softText">{message.body}</Text>
+            <Text color="softText">{withoutLink(message.body)}</Text>
           </Card>
         </>
       )}

@@ -1,7 +1,8 @@
 import { ListCard, type PillProps } from '@/components/ui';
 import { CHANNEL_ICONS } from '@/constants/icons';
-import { CHANNEL_LABELS, type OutboundMessage } from '@/domain/messages/types';
+import type { OutboundMessage } from '@/domain/messages/types';
 import type { ReviewRequest } from '@/domain/reviews/types';
+import { LINK_CHANNEL_LABELS } from '@/domain/sales/linkMessage';
 import { useFormat } from '@/hooks/core/useFormat';
 import { useReviewMessage } from '@/hooks/useReviews';
 
@@ -27,7 +28,7 @@ export function ReviewRequestRow({ request, ...card }: Props) {
       title={request.contactName}
       status={statusPill(request, message)}
       details={[
-        { icon: CHANNEL_ICONS[request.channel], text: CHANNEL_LABELS[request.channel] },
+        { icon: CHANNEL_ICONS[request.channel], text: LINK_CHANNEL_LABELS[request.channel] },
         { icon: 'calendar-outline', text: format.dateTime(request.sentAt) },
       ]}
     />

@@ -1,10 +1,10 @@
 import { Field, optionsOf, Segments, TextField } from '@/components/ui';
 import { addressOn } from '@/domain/messages/reachability';
-import type { LinkChannel } from '@/domain/sales/linkMessage';
+import { LINK_CHANNEL_LABELS } from '@/domain/sales/linkMessage';
 import { useFormat } from '@/hooks/core/useFormat';
 import type { LinkMessageForm } from '@/hooks/useLinkMessageForm';
 
-const CHANNELS = optionsOf<LinkChannel>({ sms: 'Text', email: 'Email' });
+const CHANNELS = optionsOf(LINK_CHANNEL_LABELS);
 
 export function LinkMessageFields({ message }: { message: LinkMessageForm }) {
   const { form, contact, channel, subject, body, blockedReason } = message;

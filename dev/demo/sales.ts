@@ -7,7 +7,8 @@ import type { LinkChannel, Wording } from '@/domain/sales/linkMessage';
 import { fillMergeFields, mergeValuesFor } from '@/domain/sequences/mergeFields';
 import { personalReviewUrl } from '@/functions/src/reviews/clicks';
 
-import { connectPayments, createPaymentLink, FROM_A_PHONE } from '../server/sales';
+import { PHONE_BROWSER } from '../server/pages';
+import { connectPayments, createPaymentLink } from '../server/sales';
 import type { CheckoutResult } from '../standIns/payments/checkouts';
 import type { Demo } from './core/demo';
 import type { DemoName } from './core/people';
@@ -78,7 +79,7 @@ async function seedReviews(demo: Demo) {
     if (!isClicked) continue;
     await demo.goTo(demo.day(day, '17:55'));
     const { token } = await demo.get('reviewRequests', reviewRequestId);
-    await demo.fetch(personalReviewUrl(await demo.tenant(), token), FROM_A_PHONE);
+    await demo.fetch(personalReviewUrl(await demo.tenant(), token), { headers: PHONE_BROWSER });
   }
 }
 

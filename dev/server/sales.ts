@@ -6,14 +6,6 @@ import { PAYMENT_ACCOUNT_ID } from '@/domain/payments/types';
 import type { Business } from './business';
 import type { Host } from './host';
 
-/** A click counts only when it comes from a person's browser. */
-export const FROM_A_PHONE = {
-  headers: {
-    'user-agent':
-      'Mozilla/5.0 (iPhone; CPU iPhone OS 18_5 like Mac OS X) AppleWebKit/605.1.15 (KHTML, like Gecko) Version/18.5 Mobile/15E148 Safari/604.1',
-  },
-};
-
 /** Takes the Owner through the gateway's setup, and returns the gateway's id for the account. */
 export async function connectPayments({ standIns }: Pick<Host, 'standIns'>, business: Business) {
   await business.owner.call('connectPaymentAccount');

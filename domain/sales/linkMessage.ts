@@ -5,6 +5,7 @@ import { MAX_SUBJECT_LENGTH } from '@/domain/messages/types';
 
 export const LINK_CHANNELS = ['sms', 'email'] as const;
 export type LinkChannel = (typeof LINK_CHANNELS)[number];
+export const LINK_CHANNEL_LABELS: Record<LinkChannel, string> = { sms: 'Text', email: 'Email' };
 
 // Leaves room for the link in the longest text that can be sent.
 const MAX_WORDING_LENGTH = 1000;
@@ -18,3 +19,13 @@ export const linkMessageSchema = object({
 
 export type LinkMessage = InferType<typeof linkMessageSchema>;
 export type Wording = Omit<LinkMessage, 'channel'>;
+
+/** Adds the link as a last paragraph, which an email draws as a button. */
+export function withLink(words: string, label: string, url: string): string {
+  return `${words}\n\n${label}: ${url}`;
+}
+
+/** The member's own words in a message that `withLink` made. */
+export function withoutLink(body: string): string {
+  return body.slice(0, body.lastIndexOf('\n\n'));
+}

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { FROM_A_PHONE } from '@/dev/server/sales';
+import { PHONE_BROWSER } from '@/dev/server/pages';
 import { HOUR } from '@/domain/core/time';
 import type { LinkChannel } from '@/domain/sales/linkMessage';
 
@@ -8,6 +8,7 @@ import { startWorld } from '../support/world';
 
 const PHONE = '+14155550132';
 const EMAIL = 'maya@example.com';
+const FROM_A_PHONE = { headers: PHONE_BROWSER };
 
 async function setUp({ hasReviewLink = true } = {}) {
   const world = await startWorld();
@@ -35,6 +36,13 @@ describe('a review request', () => {
     const link = `${world.publicUrl}/r/${business.slug}/${(await stored()).token}`;
     expect(world.sentTo(EMAIL)).toHaveLength(1);
     expect(world.lastSentTo(EMAIL).html).toMatch(new RegExp(`href="${link}"[^>]*>Leave a review<`));
+  });
+
+  it('is not passed off as sent when a repeat asks for another channel', async () => {
+    const { ask } = await setUp();
+    await ask('email');
+
+    await expect(ask('sms')).rejects.toThrow('This request already went to Maya Chen');
   });
 
   it('is refused, and not recorded, for a contact who texted STOP', async () => {

@@ -98,6 +98,13 @@ describe('booking a call', () => {
     expect(await timeline()).toHaveLength(1);
   });
 
+  it('does not pass off the first booking when a repeat asks for another time', async () => {
+    const { book } = await setUp();
+    const salesCallId = await book('10:00');
+
+    await expect(book('14:00', { salesCallId })).rejects.toThrow('This call was already booked');
+  });
+
   it.each([
     [{ durationMin: 20 }, 'Choose 15, 30, 45 or 60 minutes'],
     [{ memberId: 'stranger' }, 'This person is not on the team'],

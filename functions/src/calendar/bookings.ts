@@ -3,16 +3,19 @@ import type { SalesCall } from '@/domain/calendar/types';
 import type { InputOf } from '@/domain/callables';
 import { Refusal } from '@/domain/core/refusal';
 import { formatDateTime } from '@/domain/core/time';
+import { refuseUnlessSame } from '@/domain/sales/repeats';
 import type { Member } from '@/domain/workspaces/types';
 
 import { logActivity } from '../contacts/activities';
 import { readContact } from '../contacts/records';
 import { atomically } from '../core/changes';
-import { collection, doc, read, readExisting } from '../core/documents';
+import { collection, doc, exists, read, readExisting } from '../core/documents';
 import type { Caller, Tenant } from '../core/server';
 import { signalSequences } from '../sequences/signals';
 import { readActiveMember } from '../workspaces/members';
 import { reserveSlot } from './reserveSlot';
+
+const ALREADY_BOOKED = 'This call was already booked. Change it from the calendar';
 
 function timelineEntry({ workspace }: Tenant, title: string, call: SalesCall, member: Member) {
   const start = formatDateTime(call.startAt, workspace.timezone);
@@ -41,7 +44,7 @@ export function bookSalesCall(caller: Caller, input: InputOf<'bookSalesCall'>) {
       readContact(caller, booking.contactId),
       readActiveMember(caller, booking.memberId),
     ]);
-    if (seen.exists) return;
+    if (exists(seen)) return refuseUnlessSame(seen.data(), booking, ALREADY_BOOKED);
 
     const contactName = contact.data().name;
     const call: SalesCall = { ...booking, id, contactName, outcome: 'scheduled' };

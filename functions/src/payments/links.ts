@@ -2,6 +2,8 @@ import type { InputOf } from '@/domain/callables';
 import { Refusal } from '@/domain/core/refusal';
 import { formatMoney, parseAmount } from '@/domain/payments/money';
 import { NOT_READY_REASONS, type PaymentLink } from '@/domain/payments/types';
+import { withLink } from '@/domain/sales/linkMessage';
+import { refuseUnlessSame } from '@/domain/sales/repeats';
 
 import { readContact } from '../contacts/records';
 import { atomically } from '../core/changes';
@@ -14,8 +16,7 @@ import { connected } from '../providers/providerError';
 import { paymentAccountDoc } from './account';
 import { logPaymentStep } from './timeline';
 
-const TERMS = ['id', 'amountMinor', 'currency', 'description', 'contactId'] as const;
-type Terms = Pick<PaymentLink, (typeof TERMS)[number]>;
+type Terms = Pick<PaymentLink, 'id' | 'amountMinor' | 'currency' | 'description' | 'contactId'>;
 
 /** Which link a gateway's event speaks of. */
 export function parseCheckoutReference(reference: string) {
@@ -45,13 +46,6 @@ function termsOf({ paymentLinkId, amount, ...rest }: InputOf<'createPaymentLink'
   return { id: paymentLinkId, ...rest, ...money };
 }
 
-/** A repeat is welcome, but must not pass off the first link as one on other terms. */
-function requireSameTerms(made: PaymentLink, terms: Terms) {
-  if (TERMS.every((term) => made[term] === terms[term])) return;
-  const message = `This link was already made, for ${formatMoney(made)}. Start a new one to change it`;
-  throw new Refusal('already-exists', message, { relatedId: made.id });
-}
-
 /** Nothing is stored until the gateway has answered, so a failure leaves no link without a page. */
 export function createPaymentLink(caller: Caller, input: InputOf<'createPaymentLink'>) {
   const terms = termsOf(input);
@@ -61,7 +55,9 @@ export function createPaymentLink(caller: Caller, input: InputOf<'createPaymentL
       readData(ref),
       terms.contactId ? readContact(caller, terms.contactId) : null,
     ]);
-    if (made) return requireSameTerms(made, terms);
+    if (made) {
+      return refuseUnlessSame(made, terms, `This link was already made, for ${formatMoney(made)}`);
+    }
 
     const checkout = await openCheckout(caller, terms);
     const link: PaymentLink = {
@@ -88,7 +84,7 @@ export function sendPaymentLink(caller: Caller, input: InputOf<'sendPaymentLink'
     const { contactId, status, providerUrl } = seen.data();
     if (status !== 'open') throw new Refusal('failed-precondition', 'This link is no longer open');
     if (!contactId) throw new Refusal('failed-precondition', 'This link has no contact to go to');
-    const body = `${message.body}\n\nPay securely: ${providerUrl}`;
+    const body = withLink(message.body, 'Pay securely', providerUrl);
     await queueTypedMessage(caller, changes, { ...message, contactId, body });
   });
 }

@@ -1,5 +1,4 @@
 import { Router } from 'express';
-import { isbot } from 'isbot';
 
 import { isId } from '@/domain/core/fields';
 import { Refusal } from '@/domain/core/refusal';
@@ -8,6 +7,7 @@ import type { ReviewRequest } from '@/domain/reviews/types';
 import { logActivity } from '../contacts/activities';
 import { atomically, type Changes } from '../core/changes';
 import { collection, type Found } from '../core/documents';
+import { isFromPerson } from '../core/http';
 import type { Server, Tenant } from '../core/server';
 import { findTenantBySlug } from '../core/tenants';
 
@@ -42,11 +42,9 @@ export function reviewLinkRoutes(server: Server) {
     const tenant = isId(token) ? await findTenantBySlug(server, slug) : null;
     if (!tenant?.workspace.reviewUrl) throw new Refusal('not-found', UNKNOWN_LINK);
 
-    // Mail scanners and the link previews of messaging apps open it before the customer does.
-    const isPerson = request.method === 'GET' && !isbot(request.get('user-agent'));
     await atomically(tenant, async (changes) => {
       const seen = await readRequest(tenant, token);
-      if (isPerson) recordFirstClick(tenant, changes, seen);
+      if (isFromPerson(request)) recordFirstClick(tenant, changes, seen);
     });
     response.set('Cache-Control', 'no-store').redirect(tenant.workspace.reviewUrl);
   });

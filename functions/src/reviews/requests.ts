@@ -1,11 +1,13 @@
 import type { InputOf } from '@/domain/callables';
 import { Refusal } from '@/domain/core/refusal';
 import { NO_REVIEW_LINK } from '@/domain/reviews/types';
+import { withLink } from '@/domain/sales/linkMessage';
+import { refuseUnlessSame } from '@/domain/sales/repeats';
 
 import { logActivity } from '../contacts/activities';
 import { readContact } from '../contacts/records';
 import { atomically } from '../core/changes';
-import { doc, read } from '../core/documents';
+import { doc, exists, read } from '../core/documents';
 import type { Caller } from '../core/server';
 import { workspaceDoc } from '../core/tenants';
 import { idFrom, newToken } from '../core/tokens';
@@ -24,11 +26,14 @@ export function sendReviewRequest(caller: Caller, input: InputOf<'sendReviewRequ
       read(doc(caller, 'reviewRequests', id)),
       readContact(caller, contactId),
     ]);
-    if (seen.exists) return;
+    if (exists(seen)) {
+      const message = `This request already went to ${seen.data().contactName}`;
+      return refuseUnlessSame(seen.data(), { contactId, channel }, message);
+    }
 
     const token = newToken();
     const messageId = idFrom('review', id);
-    const body = `${input.body}\n\nLeave a review: ${personalReviewUrl(caller, token)}`;
+    const body = withLink(input.body, 'Leave a review', personalReviewUrl(caller, token));
     await queueTypedMessage(caller, changes, { messageId, contactId, channel, subject, body });
     changes.create(seen.ref, {
       id,

@@ -1,0 +1,11 @@
+import { Refusal } from '@/domain/core/refusal';
+
+/**
+ * A form whose answer was lost is sent again under the same id. If it was edited in between, what
+ * the first try made must not pass for what is asked now.
+ */
+export function refuseUnlessSame<Made>(made: Made, asked: Partial<Made>, message: string) {
+  for (const field in asked) {
+    if (made[field] !== asked[field]) throw new Refusal('already-exists', message);
+  }
+}
