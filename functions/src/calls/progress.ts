@@ -1,5 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { FieldValue } from 'firebase-admin/firestore';
+
 import { afterProgress } from '@/domain/calls/progress';
 import type { Call, CallProgress } from '@/domain/calls/types';
 import { otherNumber, summarizeCall } from '@/domain/calls/wording';
@@ -30,7 +32,9 @@ function messageFor(call: Call, contactId: string): CallMessage {
 }
 
 /** A call has one place in its thread, which is reworded as its voicemail and transcript come. */
-async function showInThread(tenant: Tenant, changes: Changes, call: Call, contactId: string) {
+async function showInThread(tenant: Tenant, changes: Changes, call: Call, before: Call) {
+  const { contactId } = call;
+  if (!contactId || call.status === 'ringing') return;
   const message = messageFor(call, contactId);
   const [shown, conversation, contact] = await Promise.all([
     read(doc(tenant, 'messages', message.id)),
@@ -44,8 +48,13 @@ async function showInThread(tenant: Tenant, changes: Changes, call: Call, contac
   if (wasMissed && !shown.exists && !isDeleted) return addUnread(tenant, changes, contact, message);
 
   changes.set(shown.ref, message);
-  const isLatest = message.createdAt >= conversation.data().lastMessageAt;
-  if (isLatest && !isDeleted) changes.updateSeen(conversation, summaryOf(message));
+  if (isDeleted) return;
+  const { lastMessageAt, isUnread } = conversation.data();
+  if (message.createdAt >= lastMessageAt) changes.updateSeen(conversation, summaryOf(message));
+  // Someone may have seen "Missed call" before the recording was ready.
+  if (call.recording && !before.recording && !isUnread) {
+    changes.update(conversation.ref, { isUnread: true, unreadCount: FieldValue.increment(1) });
+  }
 }
 
 /** Adds news to a call's record and, once the call has an outcome, to its contact's thread. */
@@ -56,9 +65,7 @@ export function recordProgress(tenant: Tenant, callId: string, news: Partial<Cal
     const call = afterProgress(seen.data(), news);
     if (isDeepStrictEqual(call, seen.data())) return;
     changes.setSeen(seen, call);
-    if (call.contactId && call.status !== 'ringing') {
-      await showInThread(tenant, changes, call, call.contactId);
-    }
+    await showInThread(tenant, changes, call, seen.data());
   });
 }
 
