@@ -45,6 +45,7 @@ export function useDialer(start: CallRoutes['Dialer']) {
 
   return {
     text,
+    phone,
     name: useNameOfNumber(phone),
     error: hasNoPhone ? `${contact.name} has no phone number` : error,
     change,

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEvent, useEventListener } from 'expo';
+import { useEventListener } from 'expo';
 import { useVideoPlayer } from 'expo-video';
 import { useEffect, useState } from 'react';
 
@@ -12,37 +12,43 @@ const SECONDS_BETWEEN_UPDATES = 0.25;
 
 /** Fetches nothing until Play, and asks for a new link at each fresh start, since links run out. */
 export function useVoicemailPlayer(callId: string) {
-  const call = useServer();
+  const ask = useServer();
   const isFocused = useIsFocused();
-  const player = useVideoPlayer(null, (created) => {
-    created.timeUpdateEventInterval = SECONDS_BETWEEN_UPDATES;
-  });
-  const [isStarted, setIsStarted] = useState(false);
+  const [link, setLink] = useState<string | null>(null);
+  const [isPlaying, setIsPlaying] = useState(false);
   const [position, setPosition] = useState(0);
-  const isPlaying = useEvent(player, 'playingChange', { isPlaying: false }).isPlaying && isStarted;
+  const player = useVideoPlayer(link, (created) => {
+    created.timeUpdateEventInterval = link ? SECONDS_BETWEEN_UPDATES : 0;
+  });
 
+  function reset() {
+    setLink(null);
+    setIsPlaying(false);
+    setPosition(0);
+  }
+
+  useEventListener(player, 'playingChange', (change) => setIsPlaying(change.isPlaying));
   useEventListener(player, 'timeUpdate', ({ currentTime }) => setPosition(currentTime));
-  useEventListener(player, 'playToEnd', () => setIsStarted(false));
+  useEventListener(player, 'playToEnd', reset);
   useEventListener(player, 'statusChange', ({ status }) => {
-    if (status !== 'error' || !isStarted) return;
-    setIsStarted(false);
+    if (status !== 'error' || !link) return;
+    reset();
     showProblem("This voicemail couldn't be played. Try again in a moment");
   });
+
+  useEffect(() => {
+    if (link) player.play();
+  }, [link, player]);
 
   useEffect(() => {
     if (!isFocused && isPlaying) player.pause();
   }, [isFocused, isPlaying, player]);
 
   const toggle = useAction(async () => {
-    if (isPlaying) return player.pause();
-    if (!isStarted) {
-      const { url } = await call('getRecordingLink', { callId });
-      setPosition(0);
-      setIsStarted(true);
-      await player.replaceAsync(url);
-    }
-    player.play();
+    if (!link) setLink((await ask('getRecordingLink', { callId })).url);
+    else if (isPlaying) player.pause();
+    else player.play();
   });
 
-  return { player, isStarted, isPlaying, position: isStarted ? position : 0, toggle };
+  return { player, isStarted: link !== null, isPlaying, position, toggle };
 }

@@ -46,7 +46,7 @@ export function DialerScreen({ route }: ScreenProps<'Dialer'>) {
     >
       <ScrollBody>
         {gap && <CallSetupBanner gap={gap} />}
-        {record && <CallCard call={record} />}
+        {record?.to === dialer.phone && <CallCard call={record} />}
         <DialPad dialer={dialer} />
       </ScrollBody>
       {isPicking && (

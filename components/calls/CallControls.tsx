@@ -15,14 +15,17 @@ interface CallButtonProps {
   icon: IconName;
   ink: ColorName;
   fill: ColorName;
+  /** Turns a handset face down. */
+  isTurned?: boolean;
   disabled?: boolean;
   onPress: () => unknown;
 }
 
-export function CallButton({ label, icon, ink, fill, ...touchable }: CallButtonProps) {
+export function CallButton({ label, icon, ink, fill, isTurned, ...touchable }: CallButtonProps) {
+  const backgroundColor = colorOf(usePalette(), fill);
   return (
     <Touchable {...touchable} aria-label={label} style={styles.button}>
-      <View style={[styles.disc, { backgroundColor: colorOf(usePalette(), fill) }]}>
+      <View style={[styles.disc, isTurned && styles.turned, { backgroundColor }]}>
         <Icon name={icon} size={30} color={ink} />
       </View>
       <Text variant="label">{label}</Text>
@@ -65,5 +68,12 @@ export function AppCallControls({ appCall }: { appCall: AppCall }) {
 
 const styles = StyleSheet.create({
   button: { minWidth: 96, alignItems: 'center', gap: space.sm },
-  disc: { padding: space.lg + space.xs, borderRadius: radius.round },
+  disc: {
+    width: 72,
+    height: 72,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+  turned: { transform: [{ rotate: '135deg' }] },
 });

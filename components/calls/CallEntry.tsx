@@ -1,6 +1,6 @@
 import { Banner, Card, Column, IconTile, Row, Text } from '@/components/ui';
 import type { Call } from '@/domain/calls/types';
-import { CALL_KIND_LABELS, formatDuration, kindOfCall } from '@/domain/calls/wording';
+import { CALL_KIND_LABELS, formatLength, kindOfCall } from '@/domain/calls/wording';
 import { useFormat } from '@/hooks/core/useFormat';
 import { useIsOnline } from '@/hooks/core/useStore';
 import { useCall, useWhoHandled } from '@/hooks/useCalls';
@@ -9,7 +9,7 @@ import { lookOfCall } from './callLooks';
 import { Voicemail } from './Voicemail';
 
 /** What happened in a call, with its voicemail if it has one. */
-export function CallCard({ call }: { call: Call }) {
+export function CallCard({ call, showsDay = true }: { call: Call; showsDay?: boolean }) {
   const format = useFormat();
   const whoHandled = useWhoHandled(call);
   const { icon, tone } = lookOfCall(call);
@@ -21,8 +21,8 @@ export function CallCard({ call }: { call: Call }) {
         <Column gap="none" fill>
           <Text variant="strong">{CALL_KIND_LABELS[kindOfCall(call)]}</Text>
           <Text variant="small" color="muted">
-            {format.dateTime(call.createdAt)}
-            {hasLength && ` · ${formatDuration(call.durationSeconds)} long`}
+            {showsDay ? format.dateTime(call.createdAt) : format.time(call.createdAt)}
+            {hasLength && ` · ${formatLength(call.durationSeconds)}`}
           </Text>
           {whoHandled ? (
             <Text variant="small" color="muted">
@@ -36,11 +36,11 @@ export function CallCard({ call }: { call: Call }) {
   );
 }
 
-/** A call in a thread or on a timeline, which knows only its id. */
+/** A call under its day's heading, in a thread or on a timeline. */
 export function CallEntry({ callId }: { callId: string }) {
   const { value: call, error, retry } = useCall(callId);
   const isOnline = useIsOnline();
-  if (call) return <CallCard call={call} />;
+  if (call) return <CallCard call={call} showsDay={false} />;
   if (error) {
     const action = { label: 'Retry', onPress: retry };
     return <Banner tone="red" text="This call couldn't be loaded" action={action} />;

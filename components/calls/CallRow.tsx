@@ -1,6 +1,6 @@
 import { ListCard } from '@/components/ui';
 import type { Call } from '@/domain/calls/types';
-import { formatDuration, otherNumber, otherParty } from '@/domain/calls/wording';
+import { formatLength, otherNumber, otherParty } from '@/domain/calls/wording';
 import { useFormat } from '@/hooks/core/useFormat';
 import { useMemberName } from '@/hooks/useMembers';
 
@@ -20,16 +20,16 @@ export function CallRow({ call, ...card }: Props) {
   const title = otherParty(call);
   const phone = otherNumber(call);
   const number = phone && format.phone(phone);
+  const people = [number !== title && number, memberName].filter(Boolean).join(' · ');
   return (
     <ListCard
       {...card}
       title={title}
-      subtitle={transcript || (number === title ? null : number)}
+      subtitle={transcript || people}
       status={{ label, tone }}
       details={[
-        { icon: 'calendar-outline', text: format.recent(call.createdAt) },
-        durationSeconds > 0 && { icon: 'time-outline', text: formatDuration(durationSeconds) },
-        memberName ? { icon: 'person-outline', text: memberName } : null,
+        { icon: 'calendar-outline', text: format.dateTime(call.createdAt) },
+        durationSeconds > 0 && { icon: 'time-outline', text: formatLength(durationSeconds) },
       ]}
     />
   );

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { formatDuration } from '@/domain/calls/wording';
+import { formatElapsed } from '@/domain/calls/wording';
 import { SECOND } from '@/domain/core/time';
 
 /** Counts from when it appears, since the device's clock need not agree with the gateway's. */
@@ -15,7 +15,7 @@ export function CallTimer() {
   }, []);
   return (
     <Text variant="figure" color="onHero" role="timer" style={styles.digits}>
-      {formatDuration(seconds)}
+      {formatElapsed(seconds)}
     </Text>
   );
 }

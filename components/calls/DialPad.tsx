@@ -2,7 +2,7 @@ import { TextInput } from 'react-native';
 
 import { Column, Text } from '@/components/ui';
 import { size, typography } from '@/constants/theme';
-import { makeStyles, usePalette } from '@/hooks/core/useTheme';
+import { makeStyles, useLayout, usePalette } from '@/hooks/core/useTheme';
 import type { Dialer } from '@/hooks/useDialer';
 
 import { Keypad } from './Keypad';
@@ -11,8 +11,10 @@ import { Keypad } from './Keypad';
 export function DialPad({ dialer }: { dialer: Dialer }) {
   const styles = useStyles();
   const { text, name, error } = dialer;
+  // On a phone the keys stay low, where a thumb reaches them.
+  const justifyContent = useLayout().isTablet ? 'center' : 'flex-end';
   return (
-    <Column gap="lg" style={styles.pad}>
+    <Column gap="lg" style={[styles.pad, { justifyContent }]}>
       <Column gap="none">
         <TextInput
           aria-label="Number to call"
@@ -34,7 +36,7 @@ export function DialPad({ dialer }: { dialer: Dialer }) {
 }
 
 const useStyles = makeStyles((palette) => ({
-  pad: { flexGrow: 1, width: '100%', maxWidth: 360, alignSelf: 'center', justifyContent: 'center' },
+  pad: { flexGrow: 1, width: '100%', maxWidth: 360, alignSelf: 'center' },
   number: {
     minHeight: size.createButton,
     fontSize: 30,

@@ -5,7 +5,7 @@ import { radius, space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/core/useTheme';
 
 const KEYS = [
-  ['1'],
+  ['1', ' '],
   ['2', 'ABC'],
   ['3', 'DEF'],
   ['4', 'GHI'],

@@ -55,7 +55,8 @@ export function OngoingCall({ attempt, name, record, hangUp }: Props) {
         {attempt.appCall && <AppCallControls appCall={attempt.appCall} />}
         <CallButton
           label="Hang up"
-          icon="close"
+          icon="call"
+          isTurned
           ink="card"
           fill="danger"
           disabled={hangUp.isRunning}

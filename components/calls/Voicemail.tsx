@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Column, IconButton, Row, Text } from '@/components/ui';
 import { radius } from '@/constants/theme';
 import type { Call } from '@/domain/calls/types';
-import { formatDuration } from '@/domain/calls/wording';
+import { formatElapsed } from '@/domain/calls/wording';
 import { makeStyles } from '@/hooks/core/useTheme';
 import { useVoicemailPlayer } from '@/hooks/useVoicemailPlayer';
 
@@ -27,7 +27,7 @@ function Player({ call }: { call: Call }) {
         <View style={[styles.heard, { width: `${percent}%` }]} />
       </View>
       <Text variant="small" color="muted" style={styles.clock}>
-        {formatDuration(position)} / {formatDuration(call.durationSeconds)}
+        {formatElapsed(position)} / {formatElapsed(call.durationSeconds)}
       </Text>
       <IconButton
         icon="play-back-outline"

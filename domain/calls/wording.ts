@@ -33,8 +33,13 @@ export function summarizeCall(call: Call): string {
   return call.transcript ? `${label}: ${call.transcript}` : label;
 }
 
+/** "45 sec" or "19 min", which beside a date cannot be taken for a time of day. */
+export function formatLength(seconds: number): string {
+  return seconds < 60 ? `${seconds} sec` : `${Math.round(seconds / 60)} min`;
+}
+
 /** "0:07", "12:30" or "1:02:03". */
-export function formatDuration(seconds: number): string {
+export function formatElapsed(seconds: number): string {
   const twoDigits = (count: number) => String(Math.floor(count) % 60).padStart(2, '0');
   const minutes = Math.floor(seconds / 60);
   const start = minutes < 60 ? minutes : `${Math.floor(minutes / 60)}:${twoDigits(minutes)}`;

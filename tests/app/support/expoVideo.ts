@@ -1,25 +1,27 @@
 import { EventEmitter } from 'node:events';
 
-import { useState } from 'react';
+import { useMemo } from 'react';
 
-/** Every address that a player was given, oldest first. */
+/** The address of everything that was played, oldest first. */
 export const playedSources: string[] = [];
 
-function createPlayer() {
+function createPlayer(source) {
   const events = new EventEmitter();
   return {
     addListener(name, listener) {
       events.on(name, listener);
       return { remove: () => events.off(name, listener) };
     },
-    replaceAsync: async (source) => void playedSources.push(source),
-    play: () => events.emit('playingChange', { isPlaying: true }),
+    play() {
+      playedSources.push(source);
+      events.emit('playingChange', { isPlaying: true });
+    },
     pause: () => events.emit('playingChange', { isPlaying: false }),
   };
 }
 
-export function useVideoPlayer() {
-  return useState(createPlayer)[0];
+export function useVideoPlayer(source) {
+  return useMemo(() => createPlayer(source), [source]);
 }
 
 export function VideoView() {
