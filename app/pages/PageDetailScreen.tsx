@@ -11,7 +11,7 @@ import type { Page } from '@/domain/pages/types';
 import { useDraft, type DraftHandle } from '@/hooks/useDrafts';
 import { useEventOfPage, usePageActions } from '@/hooks/usePages';
 
-const TABS = { overview: 'Overview', signUps: 'Sign-ups', versions: 'Versions' };
+const TABS = { overview: 'Overview', submissions: 'Submissions', versions: 'Versions' };
 
 function PageDetail({ draft, page }: { draft: DraftHandle<'pages'>; page: Page }) {
   const [tab, setTab] = useState<keyof typeof TABS>('overview');
@@ -56,7 +56,7 @@ function PageDetail({ draft, page }: { draft: DraftHandle<'pages'>; page: Page }
       {tab === 'overview' && (
         <PageOverview page={page} event={event} isMine={isMine} publish={publish} />
       )}
-      {tab === 'signUps' && <SubmissionList pageId={page.id} title={nameOf(page)} />}
+      {tab === 'submissions' && <SubmissionList pageId={page.id} title={nameOf(page)} />}
       {tab === 'versions' && <VersionList page={page} />}
       {isHandingOver && (
         <HandOverSheet collection="pages" draft={page} onClose={() => setIsHandingOver(false)} />

@@ -5,9 +5,9 @@ import { useSubmission } from '@/hooks/usePageResults';
 
 export function SubmissionScreen({ route }: ScreenProps<'Submission'>) {
   return (
-    <Screen title="Sign-up">
+    <Screen title="Submission">
       <ScrollBody>
-        <Loaded source={useSubmission(route.params.submissionId)} noun="sign-up">
+        <Loaded source={useSubmission(route.params.submissionId)} noun="submission">
           {(submission) => <SubmissionDetails submission={submission} />}
         </Loaded>
       </ScrollBody>

@@ -17,12 +17,12 @@ const WIDTHS = [
 
 interface Props {
   content: PageContent;
-  event: EventView | null;
+  event?: EventView | null;
   shownBlockId?: string;
   onTapBlock?: (blockId: string) => void;
 }
 
-export function PagePreview({ content, event, shownBlockId, onTapBlock }: Props) {
+export function PagePreview({ content, event = null, shownBlockId, onTapBlock }: Props) {
   const styles = useStyles();
   const { HtmlView } = useEnvironment().device;
   const [pageWidth, setPageWidth] = useKeptState<number>('page preview width', PHONE_WIDTH);

@@ -19,7 +19,7 @@ export function TemplateGallery({ onPick }: { onPick: (content: PageContent) => 
       <LinkRow
         icon="add"
         title="Blank page"
-        detail="Start from nothing and add your own blocks"
+        detail="Add your own blocks"
         onPress={() => onPick(BLANK_PAGE)}
       />
       <SectionHeading title="Or start from a template" />

@@ -20,7 +20,7 @@ function wordsAt(text: string, { start, end }: Selection): Selection {
 
 function toggleList(text: string, { start, end }: Selection) {
   const from = text.slice(0, start).lastIndexOf('\n') + 1;
-  const to = `${text}\n`.indexOf('\n', end);
+  const to = `${text}\n`.indexOf('\n', Math.min(end, text.length));
   const lines = text.slice(from, to).split('\n');
   const isList = lines.every((line) => line.startsWith('- '));
   const changed = lines.map((line) => (isList ? '' : '- ') + line.replace(/^- /, '')).join('\n');

@@ -37,7 +37,7 @@ export const BlockRow = memo(function BlockRow({ hasForm, onAddAt, ...place }: P
         <IconTile name={BLOCK_ICONS[block.type]} tone={problem ? 'amber' : 'brand'} />
         <Column gap="none" fill>
           <Text variant="label">{label}</Text>
-          <Text variant="small" color={problem ? 'amber' : 'muted'} numberOfLines={1}>
+          <Text variant="small" color={problem ? 'amber' : 'muted'} numberOfLines={problem ? 2 : 1}>
             {problem?.message ?? gistOf(block)}
           </Text>
         </Column>

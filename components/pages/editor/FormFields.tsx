@@ -69,7 +69,7 @@ export function FormFields({ block, binding, pageId }: Props & { pageId: string 
   return (
     <>
       <TextField label="Title" {...typed('title')} />
-      <TextField label="Introduction" {...typed('text')} />
+      <TextField label="Introduction" {...typed('text')} multiline />
       <TextField label="Button label" {...typed('buttonLabel')} />
 
       <SectionHeading title="What to ask" />

@@ -65,7 +65,7 @@ export function PageSettings({ slugProblems, ...props }: Props) {
     <ScrollBody>
       <TextField
         label="Page name"
-        hint="For your team. It is also the source of the contacts that it brings."
+        hint="Shown as the source of the contacts that it brings"
         maxLength={MAX_TITLE_LENGTH}
         {...typed('title')}
         onChange={(title) => change((before) => renamePage(before, title, live !== null), 'title')}
@@ -82,7 +82,7 @@ export function PageSettings({ slugProblems, ...props }: Props) {
       <LinkRow
         icon="color-palette-outline"
         title="Brand"
-        detail="Your logo, colour and privacy link, on every page"
+        detail="Your logo, colour and privacy link"
         onPress={() => open('BrandSettings')}
       />
       <ListingFields {...props} />

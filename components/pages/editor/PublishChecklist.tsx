@@ -109,7 +109,7 @@ export function PublishChecklist(props: { editor: PageEditing; publishing: PageP
       }
     >
       {blanks.length > 0 && (
-        <Text color="softText">Fill in the blanks. Each goes wherever the page uses it.</Text>
+        <Text color="softText">Fill in each blank once, for the whole page.</Text>
       )}
       {blanks.map((blank) => (
         <BlankField

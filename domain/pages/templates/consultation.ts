@@ -3,7 +3,7 @@ import { items, question, sampleTestimonial, template } from './parts';
 
 export const consultation = template(
   'Free consultation',
-  'For coaches, designers and advisers who sell by talking first',
+  'For coaches, designers and advisers',
   'fresh',
   [
     newBlock('hero', {

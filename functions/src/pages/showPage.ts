@@ -1,26 +1,15 @@
-import type { Request } from 'express';
-import { isbot } from 'isbot';
-
 import { PREVIEW_FLAG } from '@/domain/pages/address';
 import { renderPage } from '@/site/pages/page';
 
 import { Changes } from '../core/changes';
-import { sendPage } from '../core/http';
+import { isFromPerson, sendPage } from '../core/http';
 import { logFailure } from '../core/log';
 import { stageTallies } from './tallies';
 import { sceneOf, sourceOf, type Visit } from './visits';
 
-function isPersonLooking(request: Request): boolean {
-  const userAgent = request.get('user-agent');
-  const isPrefetch = Boolean(request.get('sec-purpose') ?? request.get('purpose'));
-  const isPreview = request.query[PREVIEW_FLAG] !== undefined;
-  const isPerson = Boolean(userAgent) && !isbot(userAgent);
-  return request.method === 'GET' && isPerson && !isPrefetch && !isPreview;
-}
-
 /** A view that cannot be counted must not cost the visitor their page. */
 async function countView({ tenant, current, request }: Visit, source: string | null) {
-  if (!isPersonLooking(request)) return;
+  if (!isFromPerson(request) || request.query[PREVIEW_FLAG] !== undefined) return;
   const changes = new Changes();
   stageTallies(tenant, changes, { pageId: current.pageId, source }, { views: 1 });
   await changes.commit(tenant).catch((error: unknown) => logFailure('A view was lost', error));

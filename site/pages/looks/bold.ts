@@ -33,7 +33,7 @@ export const bold: LookStyle = {
 html{--round:0px}
 form{color-scheme:dark}
 header,h1,h2,.cta,.benefits strong,.benefits li::before,blockquote{font-family:${NARROW_FONTS};font-weight:700;text-transform:uppercase}
-header{font-size:22px;letter-spacing:.03em}
+header{margin-bottom:-1px;font-size:22px;letter-spacing:.03em}
 h1,h2{font-size:clamp(36px,5.6vw,60px);line-height:1}
 .stage{padding-bottom:calc(var(--gap) + 20px);background:linear-gradient(135deg,var(--page) 25%,#0000 0 50%,var(--page) 0 75%,#0000 0) 0 100%/28px 28px repeat-x,var(--stage)}
 .words :is(h1,h2){font-size:clamp(46px,8vw,88px);line-height:.95;letter-spacing:-.015em}

@@ -41,7 +41,7 @@ h1,h2{font-weight:800;letter-spacing:-.028em}
 .cta{border-radius:32px;box-shadow:0 10px 24px -12px var(--link)}
 .benefits h2,.faq h2{text-align:center}
 .benefits li{padding:28px;border:1px solid var(--line);border-radius:var(--round);background:radial-gradient(circle at 48px 46px,var(--stage) 22px,#0000 23px)}
-.benefits li::before{content:"";display:block;width:11px;height:20px;margin:6px 0 28px 15px;border:solid var(--link);border-width:0 3px 3px 0;transform:rotate(45deg)}
+.benefits li::before{content:"";display:block;width:10px;height:19px;margin:6px 0 28px 14px;border:solid var(--link);border-width:0 3px 3px 0;transform:rotate(45deg)}
 
 .testimonial figure{padding:clamp(32px,7vw,80px) clamp(24px,10vw,140px);border-radius:32px;background:var(--button);color:var(--onButton);text-align:center}
 blockquote{font-weight:600;letter-spacing:-.015em;text-wrap:balance}
