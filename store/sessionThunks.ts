@@ -60,8 +60,9 @@ export const followAccount =
 export const followWorkspace =
   (workspaceId: string, uid: string): Thunk<Unwatch> =>
   (dispatch, _getState, { backend }) => {
-    // A removed member is denied here, and hears of the removal through their account.
-    const onError = (error: unknown) => isDenied(error) || showError(error);
+    // A removed member is denied here. Reconnecting fetches their account afresh, which says so.
+    const onError = (error: unknown) =>
+      isDenied(error) ? reconnect(backend).catch(showError) : showError(error);
     const unwatchWorkspace = watchWorkspace(backend, workspaceId, {
       onValue: (workspace) => dispatch(workspaceChanged(workspace)),
       onError,

@@ -1,3 +1,4 @@
+import compression from 'compression';
 import express, { type ErrorRequestHandler, type RequestHandler } from 'express';
 import helmet from 'helmet';
 
@@ -67,6 +68,7 @@ export function createSite(server: Server) {
       referrerPolicy: { policy: 'strict-origin-when-cross-origin' },
       strictTransportSecurity: { includeSubDomains: false },
     }),
+    compression(),
     refuseOversized,
     areas.flatMap((area) => area.routes?.(server) ?? []),
     refuseUnknown,

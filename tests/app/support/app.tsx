@@ -111,17 +111,17 @@ export async function tap(name) {
     name,
     disabled: false,
   });
-  await act(async () => fireEvent.press(controls.at(-1)));
+  await act(async () => void fireEvent.press(controls.at(-1)));
 }
 
 export async function typeInto(label, text) {
   const fields = await screen.findAllByLabelText(label);
-  await act(async () => fireEvent.changeText(fields.at(-1), text));
+  await act(async () => void fireEvent.changeText(fields.at(-1), text));
 }
 
 export async function flip(label) {
   const toggle = await screen.findByLabelText(label);
-  await act(async () => fireEvent(toggle, 'valueChange', !toggle.props.value));
+  await act(async () => void fireEvent(toggle, 'valueChange', !toggle.props.value));
 }
 
 /** Opens the picker of the field with this label and takes one of its options. */
@@ -133,13 +133,13 @@ export async function choose(label, option) {
 /** `label` is that of one half of a date field, such as "Start date" or "Start time". */
 export async function pickDate(label, instant) {
   await tap(new RegExp(`^${label}: `));
-  await act(async () => screen.getByTestId('date-picker').props.onPick(instant));
+  await act(async () => void screen.getByTestId('date-picker').props.onPick(instant));
 }
 
 export async function openSection(label) {
   const name = new RegExp(`^${label}(,|$)`);
   const tab = screen.queryAllByRole('tab', { name }).at(0);
-  if (tab) return act(async () => fireEvent.press(tab));
+  if (tab) return act(async () => void fireEvent.press(tab));
   await tap('Menu');
   await tap(label);
 }
