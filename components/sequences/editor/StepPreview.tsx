@@ -27,6 +27,9 @@ import { useStepPreview, useStepTest } from '@/hooks/useStepPreview';
 import { businessOf } from '@/site/business';
 import { renderEmail } from '@/site/email';
 
+/** Between a phone's mail app and a desktop's, so that it reads well scaled to either pane. */
+const EMAIL_WIDTH = 440;
+
 interface Words {
   subject: string;
   body: string;
@@ -46,7 +49,10 @@ function EmailPreview({ subject, body: typedBody }: Words) {
           From {senderNameOf(workspace)}
         </Text>
       </Column>
-      <HtmlView html={renderEmail({ business, subject: '', body, unsubscribeUrl: '#' }).html} />
+      <HtmlView
+        pageWidth={EMAIL_WIDTH}
+        html={renderEmail({ business, subject: '', body, unsubscribeUrl: '#' }).html}
+      />
     </Card>
   );
 }

@@ -8,6 +8,7 @@ import { STOP_REASON_LABELS } from '@/domain/sequences/wording';
 import { logActivity } from '../contacts/activities';
 import type { Changes } from '../core/changes';
 import { collection, doc, readData, type Found } from '../core/documents';
+import { readAbout } from '../core/readAbout';
 import type { Tenant } from '../core/server';
 import { moveCounts } from './stats';
 
@@ -26,8 +27,8 @@ export async function readSequence(tenant: Tenant, sequenceId: string): Promise<
   throw new Refusal('failed-precondition', 'This sequence is not activated');
 }
 
-export async function readEnrollmentsOf(tenant: Tenant, contactId: string) {
-  return (await collection(tenant, 'enrollments').where('contactId', '==', contactId).get()).docs;
+export function readEnrollmentsOf(tenant: Tenant, contactId: string) {
+  return readAbout(collection(tenant, 'enrollments'), contactId);
 }
 
 function timelineTitle(before: Enrollment | undefined, { status, sequenceName }: Enrollment) {

@@ -1,8 +1,7 @@
 import { randomInt } from 'node:crypto';
 
-import { Router, type Request } from 'express';
+import { Router } from 'express';
 import type { Timestamp } from 'firebase-admin/firestore';
-import { isbot } from 'isbot';
 
 import { Refusal } from '@/domain/core/refusal';
 import { DAY, SECOND } from '@/domain/core/time';
@@ -11,6 +10,7 @@ import { LINK_TOKEN_LENGTH } from '@/domain/sequences/stepText';
 
 import { atomically, expiryAt, type Changes } from '../core/changes';
 import { collectionAt, doc, docIn, readData, readExisting, type Ref } from '../core/documents';
+import { isFromPerson } from '../core/http';
 import { logFailure } from '../core/log';
 import type { Server, Tenant } from '../core/server';
 import { findTenant } from '../core/tenants';
@@ -52,12 +52,6 @@ export function stageShortLinks(
     isClicked: false,
     expireAt: expiryAt(tenant.now() + LINK_LIFE),
   });
-}
-
-function isFromPerson(request: Request): boolean {
-  const agent = request.get('user-agent');
-  const isPrefetch = Boolean(request.get('sec-purpose') ?? request.get('purpose'));
-  return request.method === 'GET' && !isPrefetch && Boolean(agent) && !isbot(agent);
 }
 
 function countClick(tenant: Tenant, ref: Ref<ShortLinks>) {
