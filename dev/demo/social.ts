@@ -37,7 +37,7 @@ export async function seedSocial(demo: Demo) {
     "About 20 by 12 feet. I'll measure it properly this weekend.",
     'Perfect. Send a photo as well, and we can suggest a few directions.',
   ]);
-  await chat(demo, 'Jamie Rivera', demo.minutesAgo(95), [
+  await chat(demo, 'Jamie Sutton', demo.minutesAgo(95), [
     'Hi! I saw your Park Slope before and after. What does something like that cost?',
     'Thanks, Jamie! That one was about $9,000 with planting. A first visit is free.',
     "That's less than I feared 😅 Could you come by on a Saturday?",

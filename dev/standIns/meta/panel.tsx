@@ -19,7 +19,7 @@ export function messengerPanel(pages: Pages, messenger: MessengerStandIn): Panel
     render: () => (
       <>
         <ActionForm action="write" title="Write on Messenger" button="Send message">
-          <Field name="from" label="Your name" value="Jamie Rivera" />
+          <Field name="from" label="Your name" value="Jamie Sutton" />
           <PageChoice />
           <Field
             name="text"
