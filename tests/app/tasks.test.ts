@@ -1,0 +1,24 @@
+import { screen } from '@testing-library/react-native';
+
+import { DAY } from '@/domain/core/time';
+
+import { expectText, openApp, openSection, pickDate, tap, typeInto } from './support/app';
+import { createBusiness } from './support/business';
+
+test('a task is listed under its due date until it is ticked off', async () => {
+  const business = await createBusiness({ hasNumber: false });
+  await openApp(await business.addMember());
+  await openSection('Tasks');
+
+  await tap('New task');
+  await typeInto('Title', 'Send the quote');
+  await pickDate('Due date', Date.now() - 2 * DAY);
+  await tap('Save task');
+  expect(await screen.findByRole('heading', { name: 'Overdue' })).toBeOnTheScreen();
+
+  await tap('Done: Send the quote');
+
+  await expectText('Task done');
+  await expectText('Nothing to do');
+  expect(await business.list('tasks')).toMatchObject([{ done: true }]);
+});
