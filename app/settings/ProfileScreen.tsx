@@ -5,7 +5,7 @@ import { useSession } from '@/hooks/core/useSession';
 import { useDeleteAccount, useProfileForm } from '@/hooks/useProfile';
 
 export function ProfileScreen() {
-  const { member } = useSession();
+  const { member, isOwner } = useSession();
   const form = useProfileForm();
   const deleteAccount = useDeleteAccount();
   return (
@@ -19,7 +19,7 @@ export function ProfileScreen() {
       <Card>
         <SwitchField
           label="Reply alerts"
-          hint="Get an email when a customer writes in one of your conversations."
+          hint={`Get an email when a customer writes in a conversation that is ${isOwner ? 'yours or unassigned' : 'yours'}.`}
           {...form.field('replyAlerts')}
         />
       </Card>

@@ -19,7 +19,7 @@ export function SignInScreen() {
   const { start, isWaiting, problem } = useSignIn();
   return (
     <WelcomeFrame
-      title="Win customers. Keep them."
+      title={'Win customers.\nKeep them.'}
       text="Sign in to open your business, or to start one here."
     >
       <HeroCard>

@@ -19,7 +19,7 @@ export function BusinessFields({ field }: Props) {
       <TextField label="Business name" kind="name" {...field('name')} />
       <SelectField
         label="Country"
-        hint="Phone numbers without a country code are read as from here."
+        hint="Phone numbers from here need no country code."
         options={countries}
         {...field('country')}
       />

@@ -10,7 +10,7 @@ export function FirstMessageRow() {
     <LinkRow
       icon="paper-plane-outline"
       title="Send your first message"
-      detail="Add a contact, or yourself, and write to them"
+      detail="Add yourself as a contact to try it"
       onPress={() => open('ContactForm', {})}
     />
   );

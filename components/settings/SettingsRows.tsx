@@ -34,21 +34,21 @@ const SETTINGS: Setting[] = [
     icon: 'chatbubbles-outline',
     tone: 'blue',
     title: 'Channels',
-    detail: 'Email, texts, Messenger and social',
+    detail: 'Email, texts and social',
   },
   {
     to: ['BusinessNumber'],
     icon: 'call-outline',
     tone: 'green',
     title: 'Business number',
-    detail: 'One number for texts and calls',
+    detail: 'For texts and calls',
   },
   {
     to: ['TeamSettings'],
     icon: 'people-outline',
     tone: 'brand',
     title: 'Team',
-    detail: 'Members, roles and who is on duty',
+    detail: 'Members, roles and duty',
     isOwnerOnly: true,
   },
   {
@@ -56,7 +56,7 @@ const SETTINGS: Setting[] = [
     icon: 'color-palette-outline',
     tone: 'red',
     title: 'Brand',
-    detail: 'How your pages and emails look',
+    detail: 'For your pages and emails',
   },
   {
     to: ['PaymentsAccount'],
@@ -71,7 +71,7 @@ const SETTINGS: Setting[] = [
     icon: 'star-outline',
     tone: 'amber',
     title: 'Review link',
-    detail: 'Where customers leave reviews',
+    detail: 'Where people review you',
   },
 ];
 
