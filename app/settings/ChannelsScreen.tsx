@@ -4,15 +4,23 @@ import { OwnerOnlyNote } from '@/components/settings/OwnerOnly';
 import { PhoneChannel } from '@/components/settings/PhoneChannel';
 import { SendingToday } from '@/components/settings/SendingToday';
 import { SocialChannels } from '@/components/social/SocialChannels';
-import { Loaded, Screen, ScrollBody, SectionHeading } from '@/components/ui';
+import { Banner, Loaded, Screen, ScrollBody, SectionHeading } from '@/components/ui';
 import { useChannelStates } from '@/hooks/useSettings';
 
 export function ChannelsScreen() {
+  const states = useChannelStates();
   return (
     <Screen title="Channels">
-      <Loaded noun="workspace" source={useChannelStates()}>
+      <Loaded noun="workspace" source={states}>
         {({ email, hasTelephony, sentToday }) => (
           <ScrollBody>
+            {states.error !== null && (
+              <Banner
+                tone="red"
+                text="This may be out of date."
+                action={{ label: 'Retry', onPress: states.retry }}
+              />
+            )}
             <OwnerOnlyNote what="connect or change a channel" />
             <PhoneChannel hasTelephony={hasTelephony} />
             <EmailChannel email={email} />
