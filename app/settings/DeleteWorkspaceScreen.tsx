@@ -10,6 +10,7 @@ const CONSEQUENCES: { icon: IconName; text: string }[] = [
     text: 'Pages go offline and sequences stop. Guests of coming events are not told.',
   },
   { icon: 'call-outline', text: 'The business number is given up.' },
+  { icon: 'card-outline', text: 'Open payment links can still be paid until they expire.' },
   { icon: 'people-outline', text: 'Everyone on the team loses access.' },
 ];
 

@@ -3,6 +3,8 @@ import { readList } from '@/functions/src/core/documents';
 import { eraseDeletedWorkspaces } from '@/functions/src/workspaces/deleteWorkspace';
 import { accounts } from '@/functions/src/workspaces/members';
 
+import { startBusinessOnDuty } from '../support/calls';
+import { startWithPage } from '../support/social';
 import { startWorld } from '../support/world';
 
 /** A business with a contact, a conversation and a queued reply alert. */
@@ -79,6 +81,25 @@ describe('deleting a workspace', () => {
     await world.runMinuteJobs();
 
     expect(world.standIns.telephony.claimedNumbers()).toEqual([]);
+  });
+
+  it('deletes its voicemail audio at the gateway', async () => {
+    const { world, business, voice, leaveVoicemail } = await startBusinessOnDuty();
+    await leaveVoicemail();
+
+    await business.owner.call('deleteWorkspace', { name: 'Acme Gardens' });
+    await world.runMinuteJobs();
+
+    expect(voice.recordings.size).toBe(0);
+  });
+
+  it('unsubscribes its Facebook page', async () => {
+    const { world, business, page } = await startWithPage();
+
+    await business.owner.call('deleteWorkspace', { name: 'Acme Gardens' });
+    await world.runMinuteJobs();
+
+    expect(page.subscribedFields).toEqual([]);
   });
 
   it('erases its data after a day even if the phone service stays down', async () => {

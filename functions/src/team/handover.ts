@@ -2,7 +2,7 @@ import type { CollectionName } from '@/domain/collections';
 import { MINUTE, type Instant } from '@/domain/core/time';
 import { DRAFT_COLLECTIONS } from '@/domain/drafts/types';
 
-import { atomically, type Changes } from '../core/changes';
+import type { Changes } from '../core/changes';
 import { collectionAt, doc, privateCollection, readData } from '../core/documents';
 import { logFailure } from '../core/log';
 import type { Server, Tenant } from '../core/server';
