@@ -81,5 +81,11 @@ export function ActionGrid({ contact: { id: contactId, phone, email } }: { conta
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 0, paddingHorizontal: 0 },
-  action: { width: '25%', alignItems: 'center', justifyContent: 'flex-start', gap: space.xs },
+  action: {
+    width: '25%',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+  },
 });

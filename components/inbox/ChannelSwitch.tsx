@@ -16,6 +16,11 @@ interface Props {
   onChange: (channel: SendChannel) => void;
 }
 
+function explain(channel: SendChannel, blocks: ChannelBlocks): string {
+  const [label, reason] = [CHANNEL_LABELS[channel], blocks[channel] ?? ''];
+  return reason.includes(label) ? reason : `${label}: ${reason}`;
+}
+
 /** A channel that the contact has always says why it is off. The others say so on request. */
 export function ChannelSwitch({ contact, value, blocks, onChange }: Props) {
   const [explainsAll, setExplainsAll] = useState(false);
@@ -32,7 +37,7 @@ export function ChannelSwitch({ contact, value, blocks, onChange }: Props) {
             <Chip
               key={channel}
               label={CHANNEL_LABELS[channel]}
-              icon={CHANNEL_ICONS[channel]}
+              icon={channel === value ? CHANNEL_ICONS[channel] : undefined}
               selected={channel === value}
               disabled={blocked.includes(channel)}
               onPress={() => onChange(channel)}
@@ -53,7 +58,7 @@ export function ChannelSwitch({ contact, value, blocks, onChange }: Props) {
           key={channel}
           icon="ban-outline"
           color={surprising.includes(channel) ? 'amber' : 'muted'}
-          text={`${CHANNEL_LABELS[channel]}: ${blocks[channel]}`}
+          text={explain(channel, blocks)}
         />
       ))}
     </Column>

@@ -16,8 +16,11 @@ function lookOf({ status, origin }: OutboundMessage): BubbleLook {
 }
 
 export function OutboundBubble({ message }: { message: OutboundMessage }) {
-  const { status, reason, sentByMemberId } = message;
-  const time = useFormat().time(message.sentAt ?? message.createdAt);
+  const { status, reason, sentByMemberId, createdAt } = message;
+  const format = useFormat();
+  // It sits under the day on which it was written, which a wait or a retry can leave behind.
+  const at = message.sentAt ?? createdAt;
+  const time = format.date(at) === format.date(createdAt) ? format.time(at) : format.dateTime(at);
   const isMine = useSession().member.id === sentByMemberId;
   const author = useMemberName(isMine ? null : sentByMemberId);
   const retry = useRetryMessage(message.id);

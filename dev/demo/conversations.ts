@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import type { Contact } from '@/domain/contacts/types';
 import { MINUTE } from '@/domain/core/time';
+import { isOutbound, type Message } from '@/domain/messages/types';
 import { doc } from '@/functions/src/core/documents';
+import type { Tenant } from '@/functions/src/core/server';
 import { summaryOf } from '@/functions/src/messages/conversations';
 
 import type { Demo } from './core/demo';
@@ -45,12 +47,20 @@ export async function seedConversations(demo: Demo) {
   for (const thread of THREADS) await playThread(demo, thread);
 }
 
+/** The emulator's trigger sends some messages before the seed can, and goes by the real clock. */
+async function backdateSends(tenant: Tenant, messages: Message[], today: number) {
+  for (const { id, sentAt, createdAt } of messages.filter(isOutbound)) {
+    if (sentAt && sentAt > today) await doc(tenant, 'messages', id).update('sentAt', createdAt);
+  }
+}
+
 /** Each seed goes through the past anew, so the message written last is not always the latest. */
 export async function showLatestMessages(demo: Demo) {
   const tenant = await demo.tenant();
   const newestFirst = (await demo.list('messages'))
     .reverse()
     .sort((a, b) => b.createdAt - a.createdAt);
+  await backdateSends(tenant, newestFirst, demo.today);
   for (const { id, lastMessageAt } of await demo.list('conversations', { inInbox: true })) {
     const latest = newestFirst.find(({ contactId }) => contactId === id);
     if (latest && latest.createdAt > lastMessageAt) {
