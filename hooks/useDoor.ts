@@ -1,9 +1,14 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 
 import { countOf } from '@/domain/core/text';
-import { doorGuestOf, searchDoorList, type DoorGuest } from '@/domain/events/attendance';
+import {
+  doorGuestOf,
+  MAX_DOOR_LIST,
+  searchDoorList,
+  type DoorGuest,
+} from '@/domain/events/attendance';
 import { doorQuery, guestSearchQuery } from '@/domain/events/queries';
-import type { GuestStatus, LiveEvent } from '@/domain/events/types';
+import type { GuestStatus, LiveEvent, Registration } from '@/domain/events/types';
 import { newId } from '@/services/ids';
 import { showDone, showProblem } from '@/services/toast';
 
@@ -17,12 +22,20 @@ import { useIsOnline } from './core/useStore';
 
 const statusAfter = (isPresent: boolean): GuestStatus => (isPresent ? 'attended' : 'going');
 
+function withStatusFrom(statuses: Record<string, GuestStatus>, guest: DoorGuest): DoorGuest {
+  return { ...guest, status: statuses[guest.id] ?? guest.status };
+}
+
 /** This event's check-ins that the server has not taken yet. */
 function useCheckInOutbox(eventId: string) {
   const { calls, queue, discard } = useOutbox('setAttendance');
   const ours = calls.filter(({ input }) => input.eventId === eventId);
+  const waiting = ours.filter(({ refusal }) => refusal === null).map(({ input }) => input);
   return {
-    unsent: ours.filter(({ refusal }) => refusal === null).map(({ input }) => input),
+    unsent: Object.fromEntries(
+      waiting.map((one) => [one.registrationId, statusAfter(one.isPresent)]),
+    ),
+    unsentCount: waiting.length,
     refused: ours.flatMap(({ id, refusal }) => (refusal ? { id, refusal } : [])),
     dismiss: discard,
     add(registrationId: string, isPresent: boolean) {
@@ -45,58 +58,69 @@ function useWholeList(eventId: string) {
   };
 }
 
-/** The guests as this device knows them, with its own check-ins shown at once. */
+/** What this device knows of each guest, for when the server can't be asked. */
+function useKnownGuests(wholeList?: DoorGuest[], loadedRows?: Registration[]) {
+  const [markedHere, setMarkedHere] = useState<Record<string, GuestStatus>>({});
+  const byId = useMemo(() => {
+    const guests = [...(wholeList ?? []), ...(loadedRows ?? []).map(doorGuestOf)];
+    return new Map(guests.map((guest) => [guest.id, guest]));
+  }, [wholeList, loadedRows]);
+  return {
+    search: (typed: string) =>
+      searchDoorList([...byId.values()], typed).map((guest) => withStatusFrom(markedHere, guest)),
+    nameOf: (id: string) => byId.get(id)?.name ?? null,
+    statusOf: (id: string) => markedHere[id] ?? byId.get(id)?.status,
+    mark: (id: string, isPresent: boolean) =>
+      setMarkedHere((statuses) => ({ ...statuses, [id]: statusAfter(isPresent) })),
+  };
+}
+
+/** The guests at the door, with this device's check-ins shown before the server has them. */
 export function useDoor(eventId: string) {
   const isOnline = useIsOnline();
+  const confirm = useConfirm();
   const outbox = useCheckInOutbox(eventId);
   const wholeList = useWholeList(eventId);
   const [search, setSearch] = useKeptState(`door.search ${eventId}`, '');
-  const list = useList(guestSearchQuery(eventId, useDeferredValue(search)) ?? doorQuery(eventId));
-  const savedRows = useList(isOnline ? null : doorQuery(eventId)).value;
-  // What was sent from here is newer than any copy, should the connection drop.
-  const [marked, setMarked] = useState<Record<string, GuestStatus>>({});
+  const searchQuery = guestSearchQuery(eventId, useDeferredValue(search));
+  const seated = useList(doorQuery(eventId));
+  const found = useList(searchQuery);
+  const known = useKnownGuests(wholeList.guests, seated.value);
 
-  const copy = useMemo(() => {
-    const guests = [
-      ...(wholeList.guests ?? []),
-      ...(savedRows ?? list.value ?? []).map(doorGuestOf),
-    ];
-    return new Map(
-      guests.map((guest) => [guest.id, { ...guest, status: marked[guest.id] ?? guest.status }]),
-    );
-  }, [wholeList.guests, savedRows, list.value, marked]);
+  const list = searchQuery ? found : seated;
+  // With a poor signal the device counts as online, but a search gets no answer.
+  const answersItself = isOnline
+    ? !list.value && wholeList.guests
+    : (wholeList.guests ?? seated.value);
+  const rows = answersItself ? known.search(search) : list.value?.map(doorGuestOf);
+  const guests = { ...list, value: rows?.map((guest) => withStatusFrom(outbox.unsent, guest)) };
 
-  const unsent = new Map(
-    outbox.unsent.map((call) => [call.registrationId, statusAfter(call.isPresent)]),
-  );
-  const withUnsent = (guest: DoorGuest) => ({
-    ...guest,
-    status: unsent.get(guest.id) ?? guest.status,
-  });
-  const rows =
-    isOnline || copy.size === 0
-      ? list.value?.map(doorGuestOf)
-      : searchDoorList([...copy.values()], search);
-
-  function remember(id: string, isPresent: boolean) {
-    setMarked((statuses) => ({ ...statuses, [id]: statusAfter(isPresent) }));
+  function setPresent(id: string, isPresent: boolean) {
+    outbox.add(id, isPresent);
+    known.mark(id, isPresent);
   }
 
+  // Another device may have checked them in a moment before the tap, so undoing asks first.
+  async function toggle({ id, name, status }: DoorGuest) {
+    if (status !== 'attended') return setPresent(id, true);
+    const title = `${name} is already checked in`;
+    if (await confirm({ title, confirmLabel: 'Undo check-in', cancelLabel: 'Keep it' })) {
+      setPresent(id, false);
+    }
+  }
+
+  const knowsEveryone = isOnline || (wholeList.guests?.length ?? Infinity) < MAX_DOOR_LIST;
   return {
     eventId,
-    guests: { ...list, value: rows?.map(withUnsent) },
+    guests,
     search,
     setSearch,
     outbox,
     wholeList,
-    remember,
-    nameOf: (id: string) => copy.get(id)?.name ?? null,
-    statusOf: (id: string) => unsent.get(id) ?? marked[id] ?? copy.get(id)?.status,
-    isUnsent: (id: string) => unsent.has(id),
-    setPresent(id: string, isPresent: boolean) {
-      outbox.add(id, isPresent);
-      remember(id, isPresent);
-    },
+    known,
+    knowsEveryone,
+    setPresent,
+    toggle,
   };
 }
 
@@ -105,10 +129,10 @@ export type Door = ReturnType<typeof useDoor>;
 export function useFinishAttendance({ id: eventId, counts }: LiveEvent) {
   const call = useServer();
   const confirm = useConfirm();
-  const { unsent } = useCheckInOutbox(eventId);
+  const { unsentCount } = useCheckInOutbox(eventId);
   return useAction(async () => {
-    if (unsent.length > 0) {
-      return showProblem(`${countOf(unsent.length, 'check-in')} on this device must be sent first`);
+    if (unsentCount > 0) {
+      return showProblem(`${countOf(unsentCount, 'check-in')} on this device must be sent first`);
     }
     const isSure = await confirm({
       title: 'Finish attendance?',

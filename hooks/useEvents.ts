@@ -1,4 +1,5 @@
 import { slugify } from '@/domain/core/text';
+import { awaitsAttendance } from '@/domain/events/attendance';
 import { liveEventsQuery, unpublishedEventsQuery } from '@/domain/events/queries';
 import { guestsToTell } from '@/domain/events/seats';
 import type { EventDraft, LiveEvent } from '@/domain/events/types';
@@ -8,10 +9,13 @@ import { showDone } from '@/services/toast';
 import { useAction } from './core/useAction';
 import { useConfirm } from './core/useConfirm';
 import { useDocument } from './core/useDocument';
+import { useNow } from './core/useFormat';
 import { useList } from './core/useList';
 import { useNavigator } from './core/useNavigator';
 import { useServer } from './core/useServer';
 import { useCreateDraft, useDraft, useDraftList } from './useDrafts';
+
+const RECENT_EVENTS = 5;
 
 export function useLiveEvent(eventId: string | null) {
   return useDocument('liveEvents', eventId);
@@ -19,6 +23,13 @@ export function useLiveEvent(eventId: string | null) {
 
 export function useLiveEventList(isPast: boolean) {
   return useList(liveEventsQuery({ isPast }));
+}
+
+/** The latest of the last few events that still waits for someone to say who came. */
+export function useEventAwaitingAttendance(): LiveEvent | undefined {
+  const now = useNow();
+  const recent = useList({ ...liveEventsQuery({ isPast: true }), pageSize: RECENT_EVENTS });
+  return recent.value?.find((event) => awaitsAttendance(event, now));
 }
 
 export function useUnpublishedEventList() {

@@ -23,8 +23,8 @@ export function useRegistration(registrationId: string) {
 }
 
 /** The group that the guest list shows, which is also the one that a message starts out for. */
-export function useGuestGroup({ id, attendanceFinishedAt }: LiveEvent) {
-  const firstGroup = attendanceFinishedAt === null ? 'going' : 'attended';
+export function useGuestGroup({ id, isPast, counts }: LiveEvent) {
+  const firstGroup = isPast && counts.going === 0 ? 'attended' : 'going';
   return useKeptState<GuestStatus>(`guests.group ${id}`, firstGroup);
 }
 

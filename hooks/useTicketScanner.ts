@@ -48,18 +48,18 @@ export function useTicketScanner(door: Door) {
   }
 
   function decideHere(registrationId: string): Scan {
-    const status = door.statusOf(registrationId);
+    const status = door.outbox.unsent[registrationId] ?? door.known.statusOf(registrationId);
     const verdict = status ? VERDICTS[status] : 'unconfirmed';
 
     if (verdict === 'welcome' || verdict === 'unconfirmed') door.setPresent(registrationId, true);
-    return { ...nameless(verdict), name: door.nameOf(registrationId) };
+    return { ...nameless(verdict), name: door.known.nameOf(registrationId) };
   }
 
   async function judge(code: string): Promise<Scan> {
     const ticket = parseTicketCode(code);
     if (ticket?.eventId !== door.eventId) return nameless(ticket ? 'otherEvent' : 'unknown');
-    const answer = isOnline && !door.isUnsent(ticket.id) ? await askServer(ticket.id) : null;
-    if (answer?.verdict === 'welcome') door.remember(ticket.id, true);
+    const answer = isOnline && !door.outbox.unsent[ticket.id] ? await askServer(ticket.id) : null;
+    if (answer?.verdict === 'welcome') door.known.mark(ticket.id, true);
     return answer ?? decideHere(ticket.id);
   }
 

@@ -34,13 +34,15 @@ function CheckIn({ event }: { event: LiveEvent }) {
   const door = useDoor(event.id);
   const finish = useFinishAttendance(event);
   const { open } = useNavigator();
-  const [way, setWay] = useKeptState<keyof typeof WAYS>(`door.way ${event.id}`, 'names');
+  const [chosenWay, setWay] = useKeptState<keyof typeof WAYS>(`door.way ${event.id}`, 'names');
+  const hasTickets = event.format === 'inPerson';
+  const way = hasTickets ? chosenWay : 'names';
   const [refused] = door.outbox.refused;
   const addWalkIn = () => open('WalkIn', { eventId: event.id });
 
   const toolbar = (
     <Column gap="sm">
-      <Segments options={optionsOf(WAYS)} value={way} onChange={setWay} />
+      {hasTickets && <Segments options={optionsOf(WAYS)} value={way} onChange={setWay} />}
       {way === 'names' && (
         <SearchField label="Find a guest" value={door.search} onChange={door.setSearch} />
       )}
@@ -64,7 +66,7 @@ function CheckIn({ event }: { event: LiveEvent }) {
   return (
     <Screen
       title={event.title}
-      subtitle={progressOf(event, door.outbox.unsent.length)}
+      subtitle={progressOf(event, door.outbox.unsentCount)}
       actions={<IconButton icon="person-add-outline" label="Add a walk-in" onPress={addWalkIn} />}
       toolbar={toolbar}
       footer={footer}

@@ -8,13 +8,7 @@ import type { Door } from '@/hooks/useDoor';
 
 import { guestPill } from './pills';
 
-function DoorRow({
-  guest,
-  onChange,
-}: {
-  guest: DoorGuest;
-  onChange: (isPresent: boolean) => void;
-}) {
+function DoorRow({ guest, onPress }: { guest: DoorGuest; onPress: () => unknown }) {
   const styles = useStyles();
   const { name, status } = guest;
   const isPresent = status === 'attended';
@@ -25,7 +19,7 @@ function DoorRow({
       aria-label={holdsSeat(status) ? name : `${name}, ${pill.label}`}
       aria-checked={isPresent}
       disabled={!holdsSeat(status)}
-      onPress={() => onChange(!isPresent)}
+      onPress={onPress}
       style={[styles.row, isPresent && styles.present]}
     >
       <Icon
@@ -59,18 +53,19 @@ function WholeListSwitch({ isKept, keep, guests, error }: Door['wholeList']) {
 }
 
 export function DoorList({ door, onWalkIn }: { door: Door; onWalkIn: () => void }) {
+  const notFound = door.knowsEveryone
+    ? 'Not on the guest list'
+    : 'Not among the names saved on this device';
   return (
     <PagedList
       list={door.guests}
       header={!door.search && <WholeListSwitch {...door.wholeList} />}
       empty={{
         icon: door.search ? 'search-outline' : 'people-outline',
-        title: door.search ? 'Not on the guest list' : 'Nobody has a seat yet',
+        title: door.search ? notFound : 'Nobody has a seat yet',
         action: { label: 'Add a walk-in', onPress: onWalkIn },
       }}
-      renderRow={(guest) => (
-        <DoorRow guest={guest} onChange={(isPresent) => door.setPresent(guest.id, isPresent)} />
-      )}
+      renderRow={(guest) => <DoorRow guest={guest} onPress={() => door.toggle(guest)} />}
     />
   );
 }

@@ -1,8 +1,20 @@
+import { useState } from 'react';
+
 import { ImageField } from '@/components/images/ImageField';
 import { MergeTextField } from '@/components/sequences/MergeTextField';
-import { Card, optionsOf, SectionHeading, Segments, SwitchField, TextField } from '@/components/ui';
+import {
+  Card,
+  Column,
+  IconButton,
+  optionsOf,
+  Row,
+  SectionHeading,
+  Segments,
+  SwitchField,
+  TextField,
+} from '@/components/ui';
 import { GUEST_MERGE_FIELDS } from '@/domain/events/notices';
-import { REMINDER_LABELS } from '@/domain/events/reminders';
+import { DEFAULT_REMINDERS, REMINDER_LABELS } from '@/domain/events/reminders';
 import { REMINDER_KINDS, type ReminderKind } from '@/domain/events/types';
 import type { EventForm } from '@/hooks/useEventForm';
 
@@ -61,15 +73,33 @@ function SeatFields({ form: { field } }: Props) {
 }
 
 function ReminderFields({ form: { values, field }, kind }: Props & { kind: ReminderKind }) {
+  const message = field(`reminders.${kind}.message`);
+  const [isEditing, setIsEditing] = useState(message.value !== DEFAULT_REMINDERS[kind].message);
+  const { isOn } = values.reminders[kind];
+  const name = `Message ${REMINDER_LABELS[kind].toLowerCase()}`;
   return (
     <Card>
-      <SwitchField label={REMINDER_LABELS[kind]} {...field(`reminders.${kind}.isOn`)} />
-      {values.reminders[kind].isOn && (
+      <Row>
+        <Column fill>
+          <SwitchField
+            label={REMINDER_LABELS[kind]}
+            hint="By email, and by text with consent."
+            {...field(`reminders.${kind}.isOn`)}
+          />
+        </Column>
+        <IconButton
+          icon={isEditing ? 'chevron-up' : 'create-outline'}
+          label={`${isEditing ? 'Hide' : 'Edit'} the ${name.toLowerCase()}`}
+          disabled={!isOn}
+          onPress={() => setIsEditing(!isEditing)}
+        />
+      </Row>
+      {isOn && (isEditing || Boolean(message.error)) && (
         <MergeTextField
-          label={`Message ${REMINDER_LABELS[kind].toLowerCase()}`}
+          label={name}
           hint="The time and the guest's ticket link are added."
           fields={GUEST_MERGE_FIELDS}
-          {...field(`reminders.${kind}.message`)}
+          {...message}
           multiline
         />
       )}

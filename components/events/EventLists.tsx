@@ -1,4 +1,4 @@
-import { ListCard, PagedList } from '@/components/ui';
+import { Banner, ListCard, PagedList } from '@/components/ui';
 import { formatCount } from '@/domain/core/text';
 import { formatNearDateTime } from '@/domain/core/time';
 import { seatsTaken } from '@/domain/events/seats';
@@ -7,7 +7,11 @@ import { zoneLabel } from '@/domain/events/wording';
 import { useNow } from '@/hooks/core/useFormat';
 import { useNavigator, useSelected } from '@/hooks/core/useNavigator';
 import { useSession } from '@/hooks/core/useSession';
-import { useLiveEventList, useUnpublishedEventList } from '@/hooks/useEvents';
+import {
+  useEventAwaitingAttendance,
+  useLiveEventList,
+  useUnpublishedEventList,
+} from '@/hooks/useEvents';
 
 import { DateLeaf } from './DateLeaf';
 import { eventPill } from './pills';
@@ -54,9 +58,19 @@ function EventRow({ eventId, details, event }: RowProps) {
 }
 
 export function PublishedEvents({ isPast, onCreate }: { isPast: boolean; onCreate: () => void }) {
+  const { open } = useNavigator();
+  const ended = useEventAwaitingAttendance();
+  const prompt = ended && (
+    <Banner
+      tone="amber"
+      text={`${ended.title} has ended. Who came?`}
+      action={{ label: 'Check', onPress: () => open('CheckIn', { eventId: ended.id }) }}
+    />
+  );
   return (
     <PagedList
       list={useLiveEventList(isPast)}
+      header={prompt}
       empty={{
         icon: 'ticket-outline',
         title: isPast ? 'No past events' : 'No upcoming events',

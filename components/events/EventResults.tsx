@@ -26,7 +26,7 @@ export function EventResults({ event: { id, counts } }: { event: LiveEvent }) {
           { label: 'Cancelled', value: formatCount(counts.cancelled) },
         ]}
       />
-      <SectionHeading title="From view to visit" />
+      <SectionHeading title="Conversion" />
       <Card>
         <Meter label="Viewed the page" value={views} total={total} />
         <Meter

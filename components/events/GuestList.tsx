@@ -6,12 +6,13 @@ import {
   Chip,
   ChipRow,
   Column,
+  IconButton,
   ListCard,
-  MenuButton,
   PagedList,
   Row,
   SearchField,
 } from '@/components/ui';
+import { tidyLine, truncate } from '@/domain/core/text';
 import {
   GUEST_STATUS_LABELS,
   GUEST_STATUSES,
@@ -20,11 +21,12 @@ import {
   type Registration,
 } from '@/domain/events/types';
 import { useFormat } from '@/hooks/core/useFormat';
-import { useNavigator } from '@/hooks/core/useNavigator';
 import { useGuestList, useGuestListActions } from '@/hooks/useGuests';
 
 import { GuestSheet } from './GuestSheet';
 import { GUEST_TONES, guestPill } from './pills';
+
+const ANSWERS_LENGTH = 80;
 
 const EMPTY_GROUPS: Record<GuestStatus, { title: string; text: string }> = {
   going: {
@@ -48,22 +50,24 @@ const EMPTY_GROUPS: Record<GuestStatus, { title: string; text: string }> = {
 
 function GuestRow({ guest, onPress }: { guest: Registration; onPress: () => void }) {
   const format = useFormat();
+  const answers = tidyLine(guest.answers.map(({ answer }) => answer).join(' · '));
   return (
     <ListCard
       leading={<Avatar name={guest.contactName} />}
       title={guest.contactName}
       subtitle={guest.email ?? (guest.phone && format.phone(guest.phone))}
       status={guestPill(guest.status)}
+      details={[
+        answers && { icon: 'chatbox-ellipses-outline', text: truncate(answers, ANSWERS_LENGTH) },
+      ]}
       onPress={onPress}
     />
   );
 }
 
 export function GuestList({ event }: { event: LiveEvent }) {
-  const { id: eventId, counts } = event;
   const { guests, group, setGroup, search, setSearch, isSearching } = useGuestList(event);
   const { addContact, exportCsv } = useGuestListActions(event);
-  const { open } = useNavigator();
   const [shownGuest, setShownGuest] = useState<Registration | null>(null);
   const [isPicking, setIsPicking] = useState(false);
   const takesGuests = event.cancelledAt === null;
@@ -75,17 +79,12 @@ export function GuestList({ event }: { event: LiveEvent }) {
         <Column fill>
           <SearchField label="Search guests" value={search} onChange={setSearch} />
         </Column>
-        <MenuButton
-          label="Guest list actions"
-          actions={[
-            takesGuests && { ...add, icon: 'person-add-outline' },
-            takesGuests && {
-              label: 'Add a walk-in',
-              icon: 'walk-outline',
-              onPress: () => open('WalkIn', { eventId }),
-            },
-            { label: 'Export CSV', icon: 'download-outline', onPress: exportCsv.run },
-          ]}
+        {takesGuests && <IconButton icon="person-add-outline" {...add} />}
+        <IconButton
+          icon="download-outline"
+          label="Export CSV"
+          disabled={exportCsv.isRunning}
+          onPress={exportCsv.run}
         />
       </Row>
       <ChipRow>
@@ -94,7 +93,7 @@ export function GuestList({ event }: { event: LiveEvent }) {
             key={status}
             label={GUEST_STATUS_LABELS[status]}
             tone={GUEST_TONES[status]}
-            count={counts[status]}
+            count={event.counts[status]}
             selected={status === group && !isSearching}
             onPress={() => {
               setGroup(status);
@@ -122,7 +121,9 @@ export function GuestList({ event }: { event: LiveEvent }) {
         }
         renderRow={(guest) => <GuestRow guest={guest} onPress={() => setShownGuest(guest)} />}
       />
-      {shownGuest && <GuestSheet guest={shownGuest} onClose={() => setShownGuest(null)} />}
+      {shownGuest && (
+        <GuestSheet event={event} guest={shownGuest} onClose={() => setShownGuest(null)} />
+      )}
       {isPicking && (
         <ContactPicker
           title={add.label}

@@ -1,22 +1,25 @@
 import { Column, Detail, Divider, OptionRow, Pill, Row, Sheet, Text } from '@/components/ui';
-import type { Registration } from '@/domain/events/types';
-import { useFormat } from '@/hooks/core/useFormat';
+import { mayCancel } from '@/domain/events/registration';
+import type { LiveEvent, Registration } from '@/domain/events/types';
+import { useFormat, useNow } from '@/hooks/core/useFormat';
 import { useNavigator } from '@/hooks/core/useNavigator';
 import { useGuestActions, useRegistration } from '@/hooks/useGuests';
 
 import { guestPill } from './pills';
 
 interface Props {
+  event: LiveEvent;
   guest: Registration;
   onClose: () => void;
 }
 
-export function GuestSheet({ guest: asListed, onClose }: Props) {
+export function GuestSheet({ event, guest: asListed, onClose }: Props) {
   const guest = useRegistration(asListed.id).value ?? asListed;
   const { contactId, contactName, status, email, phone, allowsTexts, answers, attendedAt } = guest;
   const { copyTicketLink, cancel } = useGuestActions(guest);
   const { open } = useNavigator();
   const format = useFormat();
+  const now = useNow();
 
   function openContact() {
     onClose();
@@ -63,7 +66,7 @@ export function GuestSheet({ guest: asListed, onClose }: Props) {
             onPress={copyTicketLink.run}
           />
         )}
-        {(status === 'going' || status === 'waiting') && (
+        {mayCancel({ event, registration: guest, now }) && (
           <OptionRow
             icon="close-circle-outline"
             label="Cancel registration"

@@ -5,15 +5,16 @@ import type { GuestStatus, Registration } from '@/domain/events/types';
 
 import { Changes, retryOnConflict } from '../core/changes';
 import { withCounter } from '../core/counter';
-import { collection, doc, exists, read, readList } from '../core/documents';
+import { collection, doc, exists, read } from '../core/documents';
+import { readAbout } from '../core/readAbout';
 import type { Tenant } from '../core/server';
 
 import { scheduleChore } from './chores/schedule';
 
 const BEST_FIRST: GuestStatus[] = ['attended', 'going', 'noShow', 'waiting', 'cancelled'];
 
-function registrationsOfContact(tenant: Tenant, contactId: string) {
-  return readList(collection(tenant, 'registrations').where('contactId', '==', contactId));
+async function registrationsOfContact(tenant: Tenant, contactId: string) {
+  return (await readAbout(collection(tenant, 'registrations'), contactId)).map((one) => one.data());
 }
 
 function eraseRegistration(tenant: Tenant, { id, eventId }: Registration) {

@@ -73,9 +73,13 @@ function readRegistration(caller: Caller, registrationId: string) {
 }
 
 export async function cancelGuest(caller: Caller, { registrationId }: InputOf<'cancelGuest'>) {
-  const { eventId } = (await readRegistration(caller, registrationId)).data();
-  const event = (await readLiveEvent(caller, eventId)).data();
-  await cancelRegistration(caller, event, registrationId, `By ${caller.member.displayName}`);
+  const registration = (await readRegistration(caller, registrationId)).data();
+  const event = (await readUncancelledEvent(caller, registration.eventId)).data();
+  if (!isOn(event, caller.now())) throw new Refusal('failed-precondition', 'This event has ended');
+  if (registration.status === 'attended') {
+    throw new Refusal('failed-precondition', 'They are checked in. Undo that first');
+  }
+  await cancelRegistration(caller, registration, `By ${caller.member.displayName}`);
 }
 
 export async function getTicketLink(caller: Caller, { registrationId }: InputOf<'getTicketLink'>) {

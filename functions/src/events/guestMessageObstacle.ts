@@ -17,11 +17,11 @@ export async function findGuestMessageObstacle(
     readData(doc(tenant, 'liveEvents', origin.eventId)),
     readData(doc(tenant, 'registrations', origin.registrationId)),
   ]);
-  if (event?.version !== origin.eventVersion) {
-    return { reason: 'The event changed before this could be sent' };
-  }
   if (registration?.version !== origin.registrationVersion) {
     return { reason: 'Their registration changed before this could be sent' };
+  }
+  if (registration.status !== 'cancelled' && event?.version !== origin.eventVersion) {
+    return { reason: 'The event changed before this could be sent' };
   }
   return null;
 }

@@ -6,14 +6,15 @@ import type { LiveEvent, Registration } from '@/domain/events/types';
 
 import { atomically, Changes, retryOnConflict } from '../core/changes';
 import { withCounter } from '../core/counter';
-import { doc, read, readExisting, type Seen } from '../core/documents';
+import { collection, doc, read, readExisting, type Seen } from '../core/documents';
+import { readAbout } from '../core/readAbout';
 import type { Tenant } from '../core/server';
 import { idFrom } from '../core/tokens';
 
 import type { Signal } from '../sequences/signals';
 import { tellGuest } from './guestMessages';
 import { logGuestActivity, signalStatus } from './milestones';
-import { readLiveEvent, registrationsOf, type Guest } from './records';
+import { readLiveEvent, type Guest } from './records';
 
 // Short, since it is part of a link that goes out in texts.
 const ID_LENGTH = 16;
@@ -44,11 +45,12 @@ function registrationDoc(tenant: Tenant, eventId: string, contactId: string) {
 }
 
 async function findRegistration(tenant: Tenant, eventId: string, contact: Contact) {
-  const own = await read(registrationDoc(tenant, eventId, contact.id));
-  if (own.exists) return own;
+  const [own, all] = await Promise.all([
+    read(registrationDoc(tenant, eventId, contact.id)),
+    readAbout(collection(tenant, 'registrations'), contact.id),
+  ]);
   // One that came with a merged contact keeps the id that it had.
-  const merged = registrationsOf(tenant, eventId).where('contactId', '==', contact.id);
-  return (await merged.limit(1).get()).docs[0] ?? own;
+  return all.find((found) => found.data().eventId === eventId) ?? own;
 }
 
 function stageConfirmation(tenant: Tenant, changes: Changes, event: LiveEvent, guest: Guest) {

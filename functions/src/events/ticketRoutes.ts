@@ -70,9 +70,8 @@ export function ticketRoutes(server: Server) {
 
   router.post(`${PATH}/cancel`, async ({ params }, response) => {
     const { tenant, ticket } = await openTicket(server, params);
-    const { event, registration, url } = ticket;
-    if (mayCancel(ticket))
-      await cancelRegistration(tenant, event, registration.id, 'Their own choice');
+    const { registration, url } = ticket;
+    if (mayCancel(ticket)) await cancelRegistration(tenant, registration, 'Their own choice');
     response.redirect(SEE_OTHER, url);
   });
 
