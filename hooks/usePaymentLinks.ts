@@ -51,13 +51,12 @@ export function usePaymentLinkActions({ providerUrl }: PaymentLink) {
 export function useSendPaymentLink(link: PaymentLink, channel: LinkChannel) {
   const call = useServer();
   const navigator = useNavigator();
-  const [messageId] = useState(newId);
   return useLinkMessageForm({
     contactId: link.contactId,
     channel,
     wording: paymentWording(link),
-    async send(message) {
-      await call('sendPaymentLink', { paymentLinkId: link.id, messageId, ...message });
+    async send(message, { sendId }) {
+      await call('sendPaymentLink', { paymentLinkId: link.id, messageId: sendId, ...message });
       navigator.back();
       showDone('The link is on its way');
     },

@@ -1,5 +1,4 @@
 import { openBrowserAsync } from 'expo-web-browser';
-import { useState } from 'react';
 
 import { isOutbound, type OutboundMessage } from '@/domain/messages/types';
 import { reviewLinkSchema } from '@/domain/reviews/callables';
@@ -10,6 +9,7 @@ import { newId } from '@/services/ids';
 import { showDone } from '@/services/toast';
 
 import { useAction } from './core/useAction';
+import { useConfirm, type Question } from './core/useConfirm';
 import { useDocument } from './core/useDocument';
 import { useList } from './core/useList';
 import { useNavigator } from './core/useNavigator';
@@ -17,6 +17,13 @@ import { useSchemaForm } from './core/useSchemaForm';
 import { useServer } from './core/useServer';
 import { useSession } from './core/useSession';
 import { useLinkMessageForm } from './useLinkMessageForm';
+
+const REMOVE_LINK: Question = {
+  title: 'Remove the review link?',
+  message: 'Nobody can send new requests, and those already sent stop leading to a review page.',
+  confirmLabel: 'Remove',
+  isDestructive: true,
+};
 
 export function useReviewRequestList() {
   return useList(reviewRequestsQuery);
@@ -35,12 +42,11 @@ export function useReviewMessage({ messageId }: ReviewRequest): OutboundMessage 
 export function useReviewRequestForm(firstContactId: string | undefined) {
   const call = useServer();
   const navigator = useNavigator();
-  const [reviewRequestId] = useState(newId);
   return useLinkMessageForm({
     contactId: firstContactId,
     wording: REVIEW_WORDING,
-    async send(message, contactId) {
-      await call('sendReviewRequest', { reviewRequestId, contactId, ...message });
+    async send(message, { sendId, contactId }) {
+      await call('sendReviewRequest', { reviewRequestId: sendId, contactId, ...message });
       navigator.back();
       showDone('The request is on its way');
     },
@@ -50,13 +56,16 @@ export function useReviewRequestForm(firstContactId: string | undefined) {
 export function useReviewLinkSettings() {
   const call = useServer();
   const navigator = useNavigator();
-  const initial = { reviewUrl: useSession().workspace.reviewUrl ?? '' };
+  const confirm = useConfirm();
+  const saved = useSession().workspace.reviewUrl;
+  const form = useSchemaForm(reviewLinkSchema, { reviewUrl: saved ?? '' }, async (link) => {
+    if (link.reviewUrl === null && !(await confirm(REMOVE_LINK))) return;
+    await call('setReviewLink', link);
+    navigator.back();
+    showDone(link.reviewUrl === null ? 'Review link removed' : 'Review link saved');
+  });
   return {
-    form: useSchemaForm(reviewLinkSchema, initial, async (link) => {
-      await call('setReviewLink', link);
-      navigator.back();
-      showDone('Review link saved');
-    }),
+    form,
     visit: useAction((url: string) => openBrowserAsync(url)),
   };
 }

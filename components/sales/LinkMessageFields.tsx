@@ -1,4 +1,4 @@
-import { Field, optionsOf, Segments, TextField } from '@/components/ui';
+import { Banner, Field, optionsOf, Segments, TextField } from '@/components/ui';
 import { addressOn } from '@/domain/messages/reachability';
 import { LINK_CHANNEL_LABELS } from '@/domain/sales/linkMessage';
 import { useFormat } from '@/hooks/core/useFormat';
@@ -7,7 +7,7 @@ import type { LinkMessageForm } from '@/hooks/useLinkMessageForm';
 const CHANNELS = optionsOf(LINK_CHANNEL_LABELS);
 
 export function LinkMessageFields({ message }: { message: LinkMessageForm }) {
-  const { form, contact, channel, subject, body, blockedReason } = message;
+  const { form, contact, channel, subject, body, blockedReason, earlierName } = message;
   const format = useFormat();
   const address = contact && addressOn(channel, contact);
   const recipient = address && `To ${channel === 'sms' ? format.phone(address) : address}`;
@@ -16,16 +16,14 @@ export function LinkMessageFields({ message }: { message: LinkMessageForm }) {
       <Field label="Send by" hint={recipient} error={blockedReason}>
         <Segments options={CHANNELS} value={channel} onChange={form.field('channel').onChange} />
       </Field>
-      {channel === 'email' && (
-        <TextField label="Subject" {...form.field('subject')} value={subject} />
+      {earlierName !== null && (
+        <Banner
+          tone="amber"
+          text={`You wrote this for ${earlierName}. Check it before you send.`}
+        />
       )}
-      <TextField
-        label="Message"
-        hint="The link is added at the end."
-        multiline
-        {...form.field('body')}
-        value={body}
-      />
+      {channel === 'email' && <TextField label="Subject" {...subject} />}
+      <TextField label="Message" hint="The link is added at the end." multiline {...body} />
     </>
   );
 }

@@ -4,10 +4,7 @@ import { returns, type CallableList } from '@/domain/core/callable';
 import { idField, webLinkField } from '@/domain/core/fields';
 import { linkMessageSchema } from '@/domain/sales/linkMessage';
 
-/** It can be changed but not removed, since requests that were already sent lead to it. */
-export const reviewLinkSchema = object({
-  reviewUrl: webLinkField().required('Enter the address of your review page'),
-});
+export const reviewLinkSchema = object({ reviewUrl: webLinkField() });
 
 export const reviewCallables = {
   setReviewLink: { access: 'owner', input: reviewLinkSchema, output: returns() },

@@ -138,7 +138,8 @@ describe('sending a payment link', () => {
     const contact = await parts.business.addContact({ phone: PHONE });
     const link = await createPaymentLink(parts.business, { contactId: contact.id });
     const text = { paymentLinkId: link.id, messageId: randomUUID(), body: 'Here you are' };
-    const send = () => parts.business.member.call('sendPaymentLink', { ...text, channel: 'sms' });
+    const send = (body = text.body) =>
+      parts.business.member.call('sendPaymentLink', { ...text, body, channel: 'sms' });
     return { ...parts, link, send };
   }
 
@@ -151,6 +152,13 @@ describe('sending a payment link', () => {
     expect(world.sentTo(PHONE)).toMatchObject([
       { text: `Here you are\n\nPay securely: ${link.providerUrl}` },
     ]);
+  });
+
+  it('does not pass off the first message when a repeat is worded differently', async () => {
+    const { send } = await setUpLink();
+    await send('Due on Monday');
+
+    await expect(send('Due on Friday')).rejects.toThrow('Your first try was sent');
   });
 
   it('is refused once the link is paid', async () => {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { PHONE_BROWSER } from '@/dev/server/pages';
 import { HOUR } from '@/domain/core/time';
-import type { LinkChannel } from '@/domain/sales/linkMessage';
+import type { LinkChannel, Wording } from '@/domain/sales/linkMessage';
 
 import { startWorld } from '../support/world';
 
@@ -14,14 +14,15 @@ async function setUp({ hasReviewLink = true } = {}) {
   const world = await startWorld();
   const business = await world.createBusiness();
   const contact = await business.addContact({ phone: PHONE, email: EMAIL });
-  if (hasReviewLink)
+  if (hasReviewLink) {
     await business.owner.call('setReviewLink', { reviewUrl: ' example.com/acme ' });
+  }
   const request = { reviewRequestId: randomUUID(), contactId: contact.id, body: 'How did we do?' };
   return {
     world,
     business,
-    ask: (channel: LinkChannel) =>
-      business.member.call('sendReviewRequest', { ...request, channel }),
+    ask: (channel: LinkChannel, wording: Partial<Wording> = {}) =>
+      business.member.call('sendReviewRequest', { ...request, channel, ...wording }),
     stored: () => business.get('reviewRequests', request.reviewRequestId),
   };
 }
@@ -38,12 +39,19 @@ describe('a review request', () => {
     expect(world.lastSentTo(EMAIL).html).toMatch(new RegExp(`href="${link}"[^>]*>Leave a review<`));
   });
 
-  it('is not passed off as sent when a repeat asks for another channel', async () => {
-    const { ask } = await setUp();
-    await ask('email');
+  it.each([
+    ['channel', 'sms', {}],
+    ['subject', 'email', { subject: 'A small favor' }],
+    ['message', 'email', { body: 'How is the patio?' }],
+  ] as const)(
+    'is not passed off as sent when a repeat has another %s',
+    async (_, channel, edits) => {
+      const { ask } = await setUp();
+      await ask('email');
 
-    await expect(ask('sms')).rejects.toThrow('This request already went to Maya Chen');
-  });
+      await expect(ask(channel, edits)).rejects.toThrow('Your first try was sent');
+    },
+  );
 
   it('is refused, and not recorded, for a contact who texted STOP', async () => {
     const { business, ask } = await setUp();
@@ -76,6 +84,15 @@ describe("the customer's link", () => {
 
     expect(response.status).toBe(302);
     expect(response.headers.get('location')).toBe('https://example.com/new?stars=5');
+  });
+
+  it('thanks the customer once the business has removed its review link', async () => {
+    const { world, business, link } = await setUpSentLink();
+    await business.owner.call('setReviewLink', { reviewUrl: ' ' });
+
+    const response = await world.fetch(link, FROM_A_PHONE);
+
+    expect(await response.text()).toContain('is not collecting reviews right now');
   });
 
   it('records only the first click', async () => {

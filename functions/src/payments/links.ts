@@ -13,6 +13,7 @@ import { idFrom } from '../core/tokens';
 import { queueTypedMessage } from '../messages/outbound/typed';
 import { PAYMENTS } from '../providers/payments';
 import { connected } from '../providers/providerError';
+import { refuseIfReworded } from '../sales/repeatedSend';
 import { paymentAccountDoc } from './account';
 import { logPaymentStep } from './timeline';
 
@@ -84,6 +85,7 @@ export function sendPaymentLink(caller: Caller, input: InputOf<'sendPaymentLink'
     const { contactId, status, providerUrl } = seen.data();
     if (status !== 'open') throw new Refusal('failed-precondition', 'This link is no longer open');
     if (!contactId) throw new Refusal('failed-precondition', 'This link has no contact to go to');
+    await refuseIfReworded(caller, message.messageId, message);
     const body = withLink(message.body, 'Pay securely', providerUrl);
     await queueTypedMessage(caller, changes, { ...message, contactId, body });
   });

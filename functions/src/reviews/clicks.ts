@@ -3,11 +3,13 @@ import { Router } from 'express';
 import { isId } from '@/domain/core/fields';
 import { Refusal } from '@/domain/core/refusal';
 import type { ReviewRequest } from '@/domain/reviews/types';
+import { businessOf } from '@/site/business';
+import { renderNotice } from '@/site/notice';
 
 import { logActivity } from '../contacts/activities';
 import { atomically, type Changes } from '../core/changes';
 import { collection, type Found } from '../core/documents';
-import { isFromPerson } from '../core/http';
+import { isFromPerson, sendPage } from '../core/http';
 import type { Server, Tenant } from '../core/server';
 import { findTenantBySlug } from '../core/tenants';
 
@@ -36,16 +38,26 @@ function recordFirstClick(tenant: Tenant, changes: Changes, seen: Found<ReviewRe
   });
 }
 
+function renderNotCollecting({ workspace, settings }: Tenant) {
+  return renderNotice({
+    business: businessOf(workspace, settings.publicUrl),
+    title: 'Thank you for thinking of us',
+    text: `${workspace.name} is not collecting reviews right now.`,
+  });
+}
+
 export function reviewLinkRoutes(server: Server) {
   return Router().get('/r/:slug/:token', async (request, response) => {
     const { slug, token } = request.params;
     const tenant = isId(token) ? await findTenantBySlug(server, slug) : null;
-    if (!tenant?.workspace.reviewUrl) throw new Refusal('not-found', UNKNOWN_LINK);
+    if (!tenant) throw new Refusal('not-found', UNKNOWN_LINK);
 
     await atomically(tenant, async (changes) => {
       const seen = await readRequest(tenant, token);
       if (isFromPerson(request)) recordFirstClick(tenant, changes, seen);
     });
-    response.set('Cache-Control', 'no-store').redirect(tenant.workspace.reviewUrl);
+    const { reviewUrl } = tenant.workspace;
+    if (!reviewUrl) return sendPage(response, renderNotCollecting(tenant));
+    response.set('Cache-Control', 'no-store').redirect(reviewUrl);
   });
 }

@@ -2,7 +2,7 @@ import type { InputOf } from '@/domain/callables';
 import { Refusal } from '@/domain/core/refusal';
 import { NO_REVIEW_LINK } from '@/domain/reviews/types';
 import { withLink } from '@/domain/sales/linkMessage';
-import { refuseUnlessSame } from '@/domain/sales/repeats';
+import { ALREADY_SENT, refuseUnlessSame } from '@/domain/sales/repeats';
 
 import { logActivity } from '../contacts/activities';
 import { readContact } from '../contacts/records';
@@ -12,6 +12,7 @@ import type { Caller } from '../core/server';
 import { workspaceDoc } from '../core/tenants';
 import { idFrom, newToken } from '../core/tokens';
 import { queueTypedMessage } from '../messages/outbound/typed';
+import { refuseIfReworded } from '../sales/repeatedSend';
 import { personalReviewUrl } from './clicks';
 
 export async function setReviewLink(caller: Caller, { reviewUrl }: InputOf<'setReviewLink'>) {
@@ -21,18 +22,18 @@ export async function setReviewLink(caller: Caller, { reviewUrl }: InputOf<'setR
 export function sendReviewRequest(caller: Caller, input: InputOf<'sendReviewRequest'>) {
   const { reviewRequestId: id, contactId, channel, subject } = input;
   if (!caller.workspace.reviewUrl) throw new Refusal('failed-precondition', NO_REVIEW_LINK);
+  const messageId = idFrom('review', id);
   return atomically(caller, async (changes) => {
     const [seen, contact] = await Promise.all([
       read(doc(caller, 'reviewRequests', id)),
       readContact(caller, contactId),
     ]);
     if (exists(seen)) {
-      const message = `This request already went to ${seen.data().contactName}`;
-      return refuseUnlessSame(seen.data(), { contactId, channel }, message);
+      refuseUnlessSame(seen.data(), { contactId }, ALREADY_SENT);
+      return refuseIfReworded(caller, messageId, input);
     }
 
     const token = newToken();
-    const messageId = idFrom('review', id);
     const body = withLink(input.body, 'Leave a review', personalReviewUrl(caller, token));
     await queueTypedMessage(caller, changes, { messageId, contactId, channel, subject, body });
     changes.create(seen.ref, {
