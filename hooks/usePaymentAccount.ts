@@ -3,10 +3,10 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { PAYMENT_ACCOUNT_ID } from '@/domain/payments/types';
 
 import { useAction } from './core/useAction';
-import { useConfirm } from './core/useConfirm';
 import { useDocument } from './core/useDocument';
 import { useServer, useServerAnswer } from './core/useServer';
 import { useSession } from './core/useSession';
+import { useConfirmedAction } from './useConfirmedAction';
 
 /** Always null for a member, whom the rules do not let read it. */
 export function usePaymentAccount() {
@@ -21,20 +21,19 @@ export function usePaymentsReadiness() {
 
 export function usePaymentAccountActions() {
   const call = useServer();
-  const confirm = useConfirm();
   return {
     connect: useAction(async () => {
       const { setupUrl } = await call('connectPaymentAccount', {});
       await openBrowserAsync(setupUrl);
     }),
-    disconnect: useAction(async () => {
-      const isSure = await confirm({
+    disconnect: useConfirmedAction(
+      {
         title: 'Disconnect the payments account?',
         message: 'Nobody can make new payment links. Links that are open can still be paid.',
         confirmLabel: 'Disconnect',
         isDestructive: true,
-      });
-      if (isSure) await call('disconnectPaymentAccount', {});
-    }),
+      },
+      () => call('disconnectPaymentAccount', {}),
+    ),
   };
 }

@@ -7,8 +7,6 @@ import { dayOf, type Day } from '@/domain/core/time';
 import { newId } from '@/services/ids';
 import { showDone } from '@/services/toast';
 
-import { useAction } from './core/useAction';
-import { useConfirm } from './core/useConfirm';
 import { useDocument } from './core/useDocument';
 import { useFormat, useNow } from './core/useFormat';
 import { useNavigator } from './core/useNavigator';
@@ -16,9 +14,16 @@ import { useSchemaForm } from './core/useSchemaForm';
 import { useServer } from './core/useServer';
 import { useSession } from './core/useSession';
 import { useCalendarDay } from './useCalendar';
+import { useConfirmedAction } from './useConfirmedAction';
 
 export function useSalesCall(salesCallId: string) {
   return useDocument('salesCalls', salesCallId);
+}
+
+/** A call stays with a member who leaves, since anyone who took it over might be busy then. */
+export function useHasMemberLeft({ memberId }: SalesCall): boolean {
+  const member = useDocument('members', memberId).value;
+  return member === null || member?.status === 'removed';
 }
 
 export interface BookingStart {
@@ -64,16 +69,14 @@ export function useOutcomeForm({ id: salesCallId, outcome, notes }: SalesCall) {
 
 export function useRemoveSalesCall({ id: salesCallId, contactName }: SalesCall) {
   const call = useServer();
-  const confirm = useConfirm();
   const navigator = useNavigator();
-  return useAction(async () => {
-    const isSure = await confirm({
-      title: 'Remove this call?',
-      message: `No message is sent, so let ${contactName} know yourself.`,
-      confirmLabel: 'Remove',
-      isDestructive: true,
-    });
-    if (!isSure) return;
+  const question = {
+    title: 'Remove this call?',
+    message: `No message is sent, so let ${contactName} know yourself.`,
+    confirmLabel: 'Remove',
+    isDestructive: true,
+  };
+  return useConfirmedAction(question, async () => {
     await call('removeSalesCall', { salesCallId });
     navigator.back();
     showDone('Call removed');

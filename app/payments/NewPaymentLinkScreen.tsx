@@ -13,6 +13,7 @@ export function NewPaymentLinkScreen({ route }: ScreenProps<'NewPaymentLink'>) {
   const readiness = usePaymentsReadiness() ?? 'ready';
   const form = usePaymentLinkForm(route.params.contactId ?? null);
   const amount = parseAmount(form.values.amount, form.values.currency);
+  const contact = form.field('contactId');
   return (
     <FormScreen
       title="New payment link"
@@ -37,7 +38,8 @@ export function NewPaymentLinkScreen({ route }: ScreenProps<'NewPaymentLink'>) {
       <ContactField
         label="Contact"
         hint="Without one, you can still copy the link."
-        {...form.field('contactId')}
+        nobody={{ label: 'No contact', onPick: () => contact.onChange(null) }}
+        {...contact}
       />
     </FormScreen>
   );

@@ -1,22 +1,21 @@
 import { AccountDetails } from '@/components/payments/AccountDetails';
-import { EmptyState, NotLoaded, Screen } from '@/components/ui';
-import { useSession } from '@/hooks/core/useSession';
+import { OwnerOnlyScreen } from '@/components/settings/OwnerOnly';
+import { NotLoaded, Screen } from '@/components/ui';
 import { usePaymentAccount } from '@/hooks/usePaymentAccount';
 
-function OwnersView() {
-  const account = usePaymentAccount();
-  if (account.value === undefined) return <NotLoaded source={account} />;
-  return <AccountDetails account={account.value} />;
-}
+const TITLE = 'Payments account';
 
 export function PaymentsAccountScreen() {
+  const account = usePaymentAccount();
   return (
-    <Screen title="Payments account">
-      {useSession().isOwner ? (
-        <OwnersView />
-      ) : (
-        <EmptyState icon="lock-closed-outline" title="Only the Owner can see this" />
-      )}
-    </Screen>
+    <OwnerOnlyScreen title={TITLE}>
+      <Screen title={TITLE}>
+        {account.value === undefined ? (
+          <NotLoaded source={account} />
+        ) : (
+          <AccountDetails account={account.value} />
+        )}
+      </Screen>
+    </OwnerOnlyScreen>
   );
 }

@@ -6,6 +6,7 @@ import type { Instant } from '@/domain/core/time';
 import { useNow } from '@/hooks/core/useFormat';
 import { useSession } from '@/hooks/core/useSession';
 import { useMemberName } from '@/hooks/useMembers';
+import { useHasMemberLeft } from '@/hooks/useSalesCalls';
 
 export const OUTCOME_TONES: Record<Outcome, Tone> = {
   completed: 'green',
@@ -14,11 +15,13 @@ export const OUTCOME_TONES: Record<Outcome, Tone> = {
   cancelled: 'grey',
 };
 
-function statusPill(call: SalesCall, now: Instant): PillProps {
+function statusPill(call: SalesCall, now: Instant, hasMemberLeft: boolean): PillProps {
   const { outcome } = call;
-  if (outcome !== 'scheduled')
+  if (outcome !== 'scheduled') {
     return { label: OUTCOME_LABELS[outcome], tone: OUTCOME_TONES[outcome] };
+  }
   if (hasStarted(call, now)) return { label: 'Needs outcome', tone: 'amber' };
+  if (hasMemberLeft) return { label: 'Member left', tone: 'amber' };
   return { label: 'Scheduled', tone: 'brand' };
 }
 
@@ -35,10 +38,11 @@ export function SalesCallCard({ call, ...card }: Props) {
   const now = useNow();
   const { timezone } = useSession().workspace;
   const memberName = useMemberName(call.memberId);
+  const hasMemberLeft = useHasMemberLeft(call);
   return (
     <ListCard
       {...card}
-      status={statusPill(call, now)}
+      status={statusPill(call, now, hasMemberLeft)}
       details={[
         { icon: 'time-outline', text: formatSlot(call, timezone), color: 'text' },
         memberName && { icon: 'headset-outline', text: memberName },

@@ -32,7 +32,8 @@ function symbolOf(currency: string, currencyDisplay: 'symbol' | 'narrowSymbol'):
 
 /** Takes the currency's own marks, such as CAD, CA$, C$ and $, off both ends. Any other stays. */
 function withoutCurrency(line: string, currency: string): string {
-  const sign = symbolOf(currency, 'narrowSymbol');
+  // On Android, Hermes can give CA$ even when asked for the narrow symbol.
+  const sign = symbolOf(currency, 'narrowSymbol').replace(/^[A-Z]+(?=[$¥])/, '');
   const prefixedSigns = [2, 1, 0].map((letters) => currency.slice(0, letters) + sign);
   let rest = line;
   for (const mark of [currency, symbolOf(currency, 'symbol'), ...prefixedSigns]) {

@@ -22,7 +22,8 @@ import { sentTo } from './support/simulator';
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => {}) }));
 
 const ZONE = 'America/New_York';
-const tomorrowAt = (clock) => instantAt(addDays(dayOf(Date.now(), ZONE), 1), ZONE, clock);
+const daysAheadAt = (days, clock) => instantAt(addDays(dayOf(Date.now(), ZONE), days), ZONE, clock);
+const tomorrowAt = (clock) => daysAheadAt(1, clock);
 
 /** Presses the one button of a page that the gateway hosts. */
 const completeAtGateway = (url) => fetch(url, { method: 'POST' });
@@ -68,6 +69,19 @@ test('a call that has started opens its outcome form, and the calendar then show
   await expectText('Left a voicemail');
 });
 
+test('the calendar marks a coming call whose member has left the team', async () => {
+  const business = await openCalendarWithCall(Date.now());
+  const [call] = await business.list('salesCalls');
+  const { uid: memberId } = await business.addMember();
+  await business.put('salesCalls', call.id, { memberId, startAt: daysAheadAt(7, '10:00') });
+  await tap('Next week');
+  await expectText('Scheduled');
+
+  await business.owner.call('removeMember', { memberId });
+
+  await expectText('Member left');
+});
+
 test('acceptance check 9, payment: a link paid at its checkout turns Paid and is on the timeline', async () => {
   const business = await createBusiness();
   const contact = await business.addContact();
@@ -102,6 +116,20 @@ test('the Owner connects the payments account from Settings', async () => {
   await completeAtGateway(openBrowserAsync.mock.lastCall[0]);
 
   await expectText('Test Bank, account ending in 6789');
+});
+
+test('a contact chosen for a payment link can be taken off again', async () => {
+  const business = await createBusiness({ hasNumber: false });
+  await business.addContact();
+  await openApp(business.owner);
+  await openSection('Payments');
+  await tap('New payment link');
+  await choose('Contact', /^Maya Chen/);
+  await expectText('Maya Chen');
+
+  await choose('Contact', 'No contact');
+
+  await expectNoText('Maya Chen');
 });
 
 test('no payment link can be started offline', async () => {
