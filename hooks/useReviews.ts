@@ -5,7 +5,6 @@ import { reviewLinkSchema } from '@/domain/reviews/callables';
 import { reviewRequestsQuery } from '@/domain/reviews/queries';
 import type { ReviewRequest } from '@/domain/reviews/types';
 import { REVIEW_WORDING } from '@/domain/reviews/wording';
-import { newId } from '@/services/ids';
 import { showDone } from '@/services/toast';
 
 import { useAction } from './core/useAction';
