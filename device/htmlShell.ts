@@ -21,7 +21,8 @@ function reveal(id) {
 addEventListener('message', ({ data }) => {
   const next = new DOMParser().parseFromString(data.html, 'text/html');
   const top = scrollY;
-  redraw(document.querySelector('style'), next.querySelector('style'));
+  const style = next.querySelector('style') ?? document.createElement('style');
+  redraw(document.querySelector('style'), style);
   redraw(document.body, next.body);
   if (scrollY !== top) scrollTo({ top, behavior: 'instant' });
   reveal(data.revealedId);

@@ -1,5 +1,5 @@
 import { formatCount } from '@/domain/core/text';
-import { dayOf } from '@/domain/core/time';
+import { dayOf, type Instant } from '@/domain/core/time';
 import { pageDaysQuery, pageSourcesQuery, submissionsQuery } from '@/domain/pages/queries';
 import { chartDays, MAX_EXPORTED, type Counts } from '@/domain/pages/results';
 import type { Submission } from '@/domain/pages/types';
@@ -16,15 +16,17 @@ import { useCsvExport } from './useCsvExport';
 const NO_VISITS: Counts = { views: 0, signUps: 0 };
 
 /** Undefined while loading. */
-export function usePageTotals(pageId: string | null): Counts | undefined {
+export function usePageTotals(pageId: string): Counts | undefined {
   const { value } = useDocument('pageStats', pageId);
   return value === null ? NO_VISITS : value;
 }
 
-export function usePageDays(pageId: string) {
-  const today = dayOf(useNow(), useSession().workspace.timezone);
-  const tallies = useList(pageDaysQuery(pageId, today));
-  return { ...tallies, value: tallies.value && chartDays(tallies.value, today) };
+/** The chart's days, ending today unless `until` is given. */
+export function usePageDays(pageId: string, until?: Instant) {
+  const now = useNow();
+  const lastDay = dayOf(until ?? now, useSession().workspace.timezone);
+  const tallies = useList(pageDaysQuery(pageId, lastDay));
+  return { ...tallies, value: tallies.value && chartDays(tallies.value, lastDay) };
 }
 
 export function usePageSources(pageId: string) {

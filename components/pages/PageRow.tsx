@@ -20,7 +20,7 @@ export const PageRow = memo(function PageRow({
 }) {
   const { id, content, live } = page;
   const { open } = useNavigator();
-  const totals = usePageTotals(live && id);
+  const totals = usePageTotals(id);
   const counts = live && totals;
   const status = statusOf(page);
   const path = `/${live?.slug ?? content.slug}`;

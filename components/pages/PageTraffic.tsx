@@ -12,18 +12,26 @@ import {
   Text,
 } from '@/components/ui';
 import { countOf } from '@/domain/core/text';
-import { formatIn } from '@/domain/core/time';
+import { formatIn, type Instant } from '@/domain/core/time';
 import { CHART_DAYS, DIRECT_SOURCE, type Counts } from '@/domain/pages/results';
+import { useFormat } from '@/hooks/core/useFormat';
 import { usePageDays, usePageSources } from '@/hooks/usePageResults';
 
 const MEASURES: Record<keyof Counts, string> = { views: 'Views', signUps: 'Sign-ups' };
 
-function DailyChart({ pageId }: { pageId: string }) {
-  const [measure, setMeasure] = useState<keyof Counts>('views');
+interface Props {
+  pageId: string;
+  /** Where the chart ends, for a page whose time is over. */
+  until?: Instant;
+  firstMeasure?: keyof Counts;
+}
+
+function DailyChart({ pageId, until, firstMeasure = 'views' }: Props) {
+  const [measure, setMeasure] = useState(firstMeasure);
   return (
     <Card>
       <Segments options={optionsOf(MEASURES)} value={measure} onChange={setMeasure} />
-      <Loaded source={usePageDays(pageId)} noun="page">
+      <Loaded source={usePageDays(pageId, until)} noun="page">
         {(days) => (
           <BarChart
             label={`${MEASURES[measure]} by day`}
@@ -64,11 +72,14 @@ function Sources({ pageId }: { pageId: string }) {
 }
 
 /** A page's visits by day and by source. */
-export const PageTraffic = memo(function PageTraffic({ pageId }: { pageId: string }) {
+export const PageTraffic = memo(function PageTraffic(props: Props) {
+  const { pageId, until } = props;
+  const format = useFormat();
+  const period = until ? `${CHART_DAYS} days to ${format.date(until)}` : `Last ${CHART_DAYS} days`;
   return (
     <>
-      <SectionHeading title={`Last ${CHART_DAYS} days`} />
-      <DailyChart pageId={pageId} />
+      <SectionHeading title={period} />
+      <DailyChart {...props} />
       <SectionHeading title="Sources" />
       <Sources pageId={pageId} />
     </>

@@ -27,12 +27,13 @@ export function pageVersionsQuery(pageId: string): ListQuery<'pageVersions'> {
   };
 }
 
-export function pageDaysQuery(pageId: string, today: Day): ListQuery<'pageDays'> {
+export function pageDaysQuery(pageId: string, lastDay: Day): ListQuery<'pageDays'> {
   return {
     collection: 'pageDays',
     where: [
       ['pageId', '==', pageId],
-      ['day', '>=', firstChartDay(today)],
+      ['day', '>=', firstChartDay(lastDay)],
+      ['day', '<=', lastDay],
     ],
     orderBy: ['day', 'desc'],
     pageSize: CHART_DAYS,

@@ -35,14 +35,14 @@ export function formatConversion({ views, signUps }: Counts): string {
   return views === 0 ? '–' : `${Math.round(Math.min(signUps / views, 1) * 1000) / 10}%`;
 }
 
-export function firstChartDay(today: Day): Day {
-  return addDays(today, 1 - CHART_DAYS);
+export function firstChartDay(lastDay: Day): Day {
+  return addDays(lastDay, 1 - CHART_DAYS);
 }
 
 /** Every day of the chart, oldest first, with zeros for the days on which nobody came. */
-export function chartDays(tallies: PageCollections['pageDays'][], today: Day) {
+export function chartDays(tallies: PageCollections['pageDays'][], lastDay: Day) {
   return Array.from({ length: CHART_DAYS }, (_, index) => {
-    const day = addDays(firstChartDay(today), index);
+    const day = addDays(firstChartDay(lastDay), index);
     const { views = 0, signUps = 0 } = tallies.find((tally) => tally.day === day) ?? {};
     return { day, views, signUps };
   });

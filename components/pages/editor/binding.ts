@@ -14,7 +14,9 @@ type TextKey<Value> = {
 
 export function errorAt(binding: Omit<Binding<never>, 'patch'>, field: string, value: unknown) {
   if (!value && !binding.isStrict) return undefined;
-  return binding.problems.find((problem) => problem.field === field)?.message;
+  // A problem with `tags[2]` belongs under the tags.
+  return binding.problems.find((problem) => problem.field.replace(/\[\d+\]$/, '') === field)
+    ?.message;
 }
 
 /** The problems under a path such as `items[2]`, as that part's own. */
