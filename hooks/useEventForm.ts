@@ -15,7 +15,7 @@ import { useSchemaForm, type Form } from './core/useSchemaForm';
 import { useSession } from './core/useSession';
 import { useIsOnline } from './core/useStore';
 import { useCreateDraft } from './useDrafts';
-import { eventSlugOf, useEventDrafts, useLiveEvent } from './useEvents';
+import { eventSlugOf, useEventDrafts, useLiveEvent, useShownEventList } from './useEvents';
 
 export type EventForm = Form<EventContent>;
 
@@ -26,6 +26,7 @@ export function useNewEventForm(original: EventDraft | null): EventForm {
   const createEvent = useCreateDraft('events');
   const createPage = useCreateDraft('pages');
   const originalPage = useDocument('pages', original?.id).value?.content;
+  const [, showList] = useShownEventList();
   const [eventId] = useState(newId);
   const [initial] = useState(() =>
     original ? repeatOf(original, Date.now()) : newEventContent(timezone, Date.now()),
@@ -39,6 +40,7 @@ export function useNewEventForm(original: EventDraft | null): EventForm {
       originalPage ? { ...originalPage, title, slug } : eventPageContent(title, slug),
       eventId,
     );
+    showList('drafts');
     navigator.showSection('events', ['EventDetail', { eventId }]);
   });
 }

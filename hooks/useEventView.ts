@@ -3,10 +3,10 @@ import { useMemo } from 'react';
 import { viewOfDraft } from '@/domain/events/eventView';
 import type { EventView } from '@/domain/pages/types';
 
-import { useDocument } from './core/useDocument';
+import { useDraft } from './useDrafts';
 
 /** What the preview of an event's page shows in its event block. */
 export function useEventView(eventId: string | null): EventView | null {
-  const content = useDocument('events', eventId).value?.content;
+  const content = useDraft('events', eventId ?? '').value?.content;
   return useMemo(() => (content ? viewOfDraft(content) : null), [content]);
 }

@@ -10,12 +10,17 @@ import { useAction } from './core/useAction';
 import { useConfirm } from './core/useConfirm';
 import { useDocument } from './core/useDocument';
 import { useNow } from './core/useFormat';
+import { useKeptState } from './core/useKeptState';
 import { useList } from './core/useList';
 import { useNavigator } from './core/useNavigator';
 import { useServer } from './core/useServer';
 import { useCreateDraft, useDraft, useDraftList } from './useDrafts';
 
 const RECENT_EVENTS = 5;
+
+export function useShownEventList() {
+  return useKeptState<'upcoming' | 'past' | 'drafts'>('events.list', 'upcoming');
+}
 
 export function useLiveEvent(eventId: string | null) {
   return useDocument('liveEvents', eventId);
@@ -70,6 +75,7 @@ export function useEventActions({ id: eventId, content }: EventDraft) {
   const confirm = useConfirm();
   const navigator = useNavigator();
   const drafts = useEventDrafts(eventId);
+  const [, showList] = useShownEventList();
 
   return {
     page: drafts.page.value,
@@ -80,6 +86,7 @@ export function useEventActions({ id: eventId, content }: EventDraft) {
     },
     publish: useAction(async () => {
       await drafts.publish();
+      showList('upcoming');
       showDone('Your event is open for sign-ups');
     }),
     cancel: useAction(async (event: LiveEvent) => {

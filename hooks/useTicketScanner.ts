@@ -17,7 +17,12 @@ const RESCAN_PAUSE = 3 * SECOND;
 /** A queue at the door can't wait for a poor connection. */
 const PATIENCE = 4 * SECOND;
 
+/** A welcome fades, lest it be taken for the next guest's. */
+const WELCOME_TIME = 6 * SECOND;
+
 const nameless = (verdict: Verdict): Scan => ({ verdict, name: null, attendedAt: null });
+
+const letsIn = ({ verdict }: Scan) => verdict === 'welcome' || verdict === 'unconfirmed';
 
 /** Asks when first used, and looks again when the person comes back from the system's settings. */
 export function useCameraAccess() {
@@ -35,6 +40,12 @@ export function useTicketScanner(door: Door) {
   const lastSeen = useRef({ code: '', at: 0 });
   const [scan, setScan] = useState<Scan | null>(null);
 
+  useEffect(() => {
+    if (!scan || !letsIn(scan)) return;
+    const timer = setTimeout(() => setScan(null), WELCOME_TIME);
+    return () => clearTimeout(timer);
+  }, [scan]);
+
   /** Null if the server can't be reached in time. */
   async function askServer(registrationId: string): Promise<Scan | null> {
     const asking = call('scanTicket', { eventId: door.eventId, registrationId, at: Date.now() });
@@ -50,9 +61,9 @@ export function useTicketScanner(door: Door) {
   function decideHere(registrationId: string): Scan {
     const status = door.outbox.unsent[registrationId] ?? door.known.statusOf(registrationId);
     const verdict = status ? VERDICTS[status] : 'unconfirmed';
-
-    if (verdict === 'welcome' || verdict === 'unconfirmed') door.setPresent(registrationId, true);
-    return { ...nameless(verdict), name: door.known.nameOf(registrationId) };
+    const result = { ...nameless(verdict), name: door.known.nameOf(registrationId) };
+    if (letsIn(result)) door.setPresent(registrationId, true);
+    return result;
   }
 
   async function judge(code: string): Promise<Scan> {
@@ -67,7 +78,7 @@ export function useTicketScanner(door: Door) {
     setScan(null);
     const result = await judge(code);
     setScan(result);
-    buzz(result.verdict === 'welcome' || result.verdict === 'unconfirmed');
+    buzz(letsIn(result));
   });
 
   function onCode(code: string) {

@@ -1,12 +1,12 @@
 import { DraftEvents, PublishedEvents } from '@/components/events/EventLists';
 import { optionsOf, Screen, Segments } from '@/components/ui';
-import { useKeptState } from '@/hooks/core/useKeptState';
 import { useNavigator } from '@/hooks/core/useNavigator';
+import { useShownEventList } from '@/hooks/useEvents';
 
 const LISTS = { upcoming: 'Upcoming', past: 'Past', drafts: 'Drafts' };
 
 export function EventListScreen() {
-  const [list, setList] = useKeptState<keyof typeof LISTS>('events.list', 'upcoming');
+  const [list, setList] = useShownEventList();
   const { open } = useNavigator();
   const create = () => open('NewEvent', {});
   return (

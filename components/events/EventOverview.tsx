@@ -2,7 +2,7 @@ import { ReadOnlyBanner } from '@/components/drafts/DraftOwnership';
 import { ShareCard } from '@/components/pages/ShareCard';
 import { EventSequences } from '@/components/sequences/EventSequences';
 import { Banner, LinkRow, ScrollBody, SectionHeading } from '@/components/ui';
-import type { EventDraft, LiveEvent } from '@/domain/events/types';
+import type { EventContent, EventDraft, LiveEvent } from '@/domain/events/types';
 import { statusOf, type PageStatus } from '@/domain/pages/status';
 import { useNavigator } from '@/hooks/core/useNavigator';
 import type { EventActions } from '@/hooks/useEvents';
@@ -17,6 +17,12 @@ const PAGE_NOTES: Record<PageStatus, string> = {
   unpublished: 'Its address now leads to a later event.',
 };
 
+function inheritanceOf({ carryOver }: EventContent): string {
+  return [carryOver?.address && 'address', carryOver?.sequences && 'sequences']
+    .filter(Boolean)
+    .join(' and ');
+}
+
 interface Props {
   draft: EventDraft;
   event: LiveEvent | null;
@@ -26,6 +32,7 @@ interface Props {
 export function EventOverview({ draft, event, actions: { page, isMine, openPage } }: Props) {
   const { open } = useNavigator();
   const details = event ?? draft.content;
+  const inheritance = !event && inheritanceOf(draft.content);
   const hasEdits = isMine && event?.cancelledAt === null && draft.revision !== draft.live?.revision;
   return (
     <ScrollBody>
@@ -37,12 +44,12 @@ export function EventOverview({ draft, event, actions: { page, isMine, openPage 
           action={{ label: 'Review', onPress: () => open('EditEvent', { eventId: draft.id }) }}
         />
       )}
-      {!event && draft.content.carryOver?.address && (
+      {inheritance ? (
         <Banner
           tone="blue"
-          text="Once published, this takes over the earlier event's link and QR code."
+          text={`Once published, this gets the earlier event's ${inheritance}.`}
         />
-      )}
+      ) : null}
       <EventCard details={details} event={event} />
       <ReadOnlyBanner collection="events" draft={draft} />
 

@@ -11,7 +11,7 @@ function withShare(count: number, whole: number): string {
   return whole > 0 ? `${formatCount(count)} · ${share}%` : formatCount(count);
 }
 
-export function EventResults({ event: { id, counts } }: { event: LiveEvent }) {
+export function EventResults({ event: { id, counts, isPast, endAt } }: { event: LiveEvent }) {
   const views = usePageTotals(id)?.views ?? 0;
   const registered = seatsTaken(counts);
   const total = Math.max(views, registered);
@@ -42,7 +42,7 @@ export function EventResults({ event: { id, counts } }: { event: LiveEvent }) {
           valueLabel={withShare(counts.attended, registered)}
         />
       </Card>
-      <PageTraffic pageId={id} />
+      <PageTraffic pageId={id} firstMeasure="signUps" until={isPast ? endAt : undefined} />
     </ScrollBody>
   );
 }

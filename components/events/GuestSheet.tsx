@@ -1,4 +1,5 @@
 import { Column, Detail, Divider, OptionRow, Pill, Row, Sheet, Text } from '@/components/ui';
+import type { Destination } from '@/constants/routes';
 import { mayCancel } from '@/domain/events/registration';
 import type { LiveEvent, Registration } from '@/domain/events/types';
 import { useFormat, useNow } from '@/hooks/core/useFormat';
@@ -7,30 +8,11 @@ import { useGuestActions, useRegistration } from '@/hooks/useGuests';
 
 import { guestPill } from './pills';
 
-interface Props {
-  event: LiveEvent;
-  guest: Registration;
-  onClose: () => void;
-}
-
-export function GuestSheet({ event, guest: asListed, onClose }: Props) {
-  const guest = useRegistration(asListed.id).value ?? asListed;
-  const { contactId, contactName, status, email, phone, allowsTexts, answers, attendedAt } = guest;
-  const { copyTicketLink, cancel } = useGuestActions(guest);
-  const { open } = useNavigator();
+function GuestFacts({ guest }: { guest: Registration }) {
+  const { email, phone, allowsTexts, answers, attendedAt } = guest;
   const format = useFormat();
-  const now = useNow();
-
-  function openContact() {
-    onClose();
-    open('ContactDetail', { contactId });
-  }
-
   return (
-    <Sheet title={contactName} onClose={onClose}>
-      <Row>
-        <Pill {...guestPill(status)} />
-      </Row>
+    <>
       <Column gap="sm">
         {email && <Detail icon="mail-outline" text={email} />}
         {phone && (
@@ -55,9 +37,48 @@ export function GuestSheet({ event, guest: asListed, onClose }: Props) {
           <Text selectable>{answer}</Text>
         </Column>
       ))}
+    </>
+  );
+}
+
+interface Props {
+  event: LiveEvent;
+  guest: Registration;
+  onClose: () => void;
+}
+
+export function GuestSheet({ event, guest: asListed, onClose }: Props) {
+  const guest = useRegistration(asListed.id).value ?? asListed;
+  const { contactId, contactName, status, submissionId } = guest;
+  const { copyTicketLink, cancel } = useGuestActions(guest);
+  const { open } = useNavigator();
+  const now = useNow();
+
+  function leaveFor(...destination: Destination) {
+    onClose();
+    open(...destination);
+  }
+
+  return (
+    <Sheet title={contactName} onClose={onClose}>
+      <Row>
+        <Pill {...guestPill(status)} />
+      </Row>
+      <GuestFacts guest={guest} />
       <Divider />
       <Column gap="none">
-        <OptionRow icon="person-outline" label="Open contact" onPress={openContact} />
+        <OptionRow
+          icon="person-outline"
+          label="Open contact"
+          onPress={() => leaveFor('ContactDetail', { contactId })}
+        />
+        {submissionId && (
+          <OptionRow
+            icon="document-text-outline"
+            label="See the form that they sent"
+            onPress={() => leaveFor('Submission', { submissionId })}
+          />
+        )}
         {status !== 'cancelled' && (
           <OptionRow
             icon="link-outline"

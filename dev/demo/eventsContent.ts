@@ -7,7 +7,7 @@ const STUDIO = 'Willow & Fern studio, 214 Linden Row, Brooklyn';
 export const PRUNING_MORNING = {
   title: 'Pruning morning',
   description:
-    'Bring your secateurs and learn where to cut, on real roses and fruit trees. Coffee is on us.',
+    'Bring your shears and learn where to cut, on real roses and fruit trees. Coffee is on us.',
   format: 'inPerson',
   venue: STUDIO,
   capacity: 12,

@@ -12,14 +12,21 @@ export const DAILY_CONFIRMATIONS = 3;
 /** How someone asked to be reached and what they answered. */
 export type GuestDetails = Pick<
   Registration,
-  'guestName' | 'email' | 'phone' | 'allowsTexts' | 'answers'
+  'guestName' | 'email' | 'phone' | 'allowsTexts' | 'answers' | 'submissionId'
 >;
 
 /** For a guest whom a member adds. Unasked, they get texts only if nothing else reaches them. */
 export function detailsOfContact(contact: Contact): GuestDetails {
   const { name, isNamed, email, phone, smsConsent } = contact;
   const allowsTexts = smsConsent === 'given' || (smsConsent === 'notAsked' && email === null);
-  return { guestName: isNamed ? name : '', email, phone, allowsTexts, answers: [] };
+  return {
+    guestName: isNamed ? name : '',
+    email,
+    phone,
+    allowsTexts,
+    answers: [],
+    submissionId: null,
+  };
 }
 
 /** What lets the guest list show, sort and find a guest without reading their contact. */

@@ -96,6 +96,8 @@ export interface Registration extends AboutContact {
   phone: string | null;
   allowsTexts: boolean;
   answers: Answer[];
+  /** Null for a guest whom a member added. */
+  submissionId: string | null;
   searchKeys: string[];
   sortName: string;
   /** What sequences have been told of, so that none starts twice. */

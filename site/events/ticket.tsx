@@ -24,7 +24,9 @@ const TICKET_CSS = `
 .wait{background:#fdf3d0;color:#713f12}
 .off{background:#fde8e8;color:#8f1d1d}
 .facts{display:flex;gap:16px;align-items:flex-start;margin-top:24px}
-.facts b{color:#17191c}
+.facts p{font-size:15px;line-height:1.4}
+.facts p+p{margin-top:8px}
+.facts b{display:block;color:#17191c;font-size:17px}
 .leaf{flex:none;width:56px;overflow:hidden;border:1px solid #e4e4e0;border-radius:10px;text-align:center;font-size:24px;font-weight:750;line-height:40px}
 .leaf small{display:block;background:var(--accent);color:var(--on-accent);font-size:12px;line-height:22px;letter-spacing:.08em;text-transform:uppercase}
 .stub{margin-top:24px;padding-top:12px;border-top:2px dashed #d9d9d4;text-align:center}
@@ -57,13 +59,13 @@ function Facts({ event }: { event: LiveEvent }) {
         <small>{formatIn(event.startAt, event.timezone, 'MMM')}</small>
         {formatIn(event.startAt, event.timezone, 'd')}
       </div>
-      <p>
-        <b>{eventDate(event)}</b>
-        <br />
-        {eventHours(event)}
-        <br />
-        {eventPlace(event)}
-      </p>
+      <div>
+        <p>
+          <b>{eventDate(event)}</b>
+          {eventHours(event)}
+        </p>
+        <p>{eventPlace(event)}</p>
+      </div>
     </div>
   );
 }

@@ -50,11 +50,11 @@ async function openEvent(details = {}) {
   await signUp(business, 'Ann');
   await signUp(business, 'Ben');
 
-  const device = await openApp(owner);
+  await openApp(owner);
   await openSection('Events');
   await tap(/Open day/);
   const guest = async (contactName) => (await business.list('registrations', { contactName }))[0];
-  return { ...content, business, device, eventId, guest };
+  return { ...content, business, guest };
 }
 
 async function openScanner() {
@@ -121,6 +121,23 @@ test('cancelling a guest gives their seat to the one who waits', async () => {
 
   await expectText('Waiting 0');
   expect(await guest('Ben')).toMatchObject({ status: 'going' });
+});
+
+test('a message written to those who are going reaches each by name', async () => {
+  const { business } = await openEvent();
+
+  await tap('Message');
+  await typeInto('Subject', 'Parking');
+  await typeInto('Message', 'Use the back lot, {{first_name}}');
+  await tap('Send to 2 guests');
+  await tap('Send');
+
+  await expectText('Your message is on its way');
+  const messages = await business.list('messages', { subject: 'Parking' });
+  expect(messages.map(({ body }) => body).sort()).toEqual([
+    'Use the back lot, Ann',
+    'Use the back lot, Ben',
+  ]);
 });
 
 test('the scanner tells a good ticket from a used one, a cancelled one and one for another event', async () => {
@@ -193,4 +210,15 @@ test('finishing attendance turns whoever was not checked in into a no-show', asy
     'attended',
     'noShow',
   ]);
+});
+
+test('an event that has ended asks who came, on its own screen and in the list', async () => {
+  const { business, guest } = await openEvent();
+  const ended = { startAt: Date.now() - 2 * HOUR, endAt: Date.now() - HOUR, isPast: true };
+
+  await business.put('liveEvents', (await guest('Ann')).eventId, ended);
+
+  await expectText('2 guests are not checked in');
+  await tap('Back');
+  await expectText('Open day has ended. Who came?');
 });

@@ -85,6 +85,17 @@ describe('the door', () => {
     expect(await event.statusOf('Ann')).toBe('attended');
   });
 
+  test('a walk-in is checked in at once, and gets no confirmation', async () => {
+    const event = await startAtTheDoor();
+    const { business, eventId } = event;
+
+    await business.member.call('addWalkIn', { eventId, name: 'Cai', email: 'cai@example.com' });
+    await event.world.deliver();
+
+    expect(await event.statusOf('Cai')).toBe('attended');
+    expect(event.subjectsTo('Cai')).toEqual([]);
+  });
+
   test('a walk-in is refused when every seat is taken', async () => {
     const { business, eventId } = await startAtTheDoor({ capacity: 2 });
 

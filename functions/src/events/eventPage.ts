@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { withoutLinks } from '@/domain/contacts/arrival';
 import type { Contact } from '@/domain/contacts/types';
 import { viewOfEvent } from '@/domain/events/eventView';
@@ -29,6 +31,7 @@ function detailsOf({ name, email, phone, textConsent, answers }: Entry, contact:
     phone: phone ?? contact.phone,
     allowsTexts: textConsent?.isGiven ?? false,
     answers,
+    submissionId: randomUUID(),
   } satisfies GuestDetails;
 }
 
@@ -53,15 +56,16 @@ export async function signUpForEvent(
   const statusIn = (current: LiveEvent) =>
     STATUS_ON_OFFER[availabilityOf(current, tenant.now())] ?? null;
   const contact = await contactFor(tenant, signUp, statusIn(event) !== null);
+  const details = detailsOf(signUp.entry, contact);
 
   const registered = await register(tenant, event, {
     contact,
-    details: detailsOf(signUp.entry, contact),
+    details,
     statusIn,
     how: 'On the registration page',
     async alsoStage(changes) {
       const admitted = await admitSignUp(tenant, changes, signUp);
-      stageSubmission(tenant, changes, signUp, admitted.contact);
+      stageSubmission(tenant, changes, signUp, admitted.contact, details.submissionId);
       return admitted;
     },
   });
