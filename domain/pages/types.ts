@@ -10,7 +10,7 @@ export interface Picture {
 }
 
 export const FIELD_USES = ['required', 'optional', 'off'] as const;
-export type FieldUse = (typeof FIELD_USES)[number];
+type FieldUse = (typeof FIELD_USES)[number];
 
 export const CONTACT_FIELDS = ['name', 'email', 'phone'] as const;
 export type ContactField = (typeof CONTACT_FIELDS)[number];

@@ -1,6 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, Column, IconTile, Row, ScrollBody, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
@@ -8,6 +6,7 @@ import { BLOCK_LABELS } from '@/domain/pages/blocks';
 import { problemsOfBlock } from '@/domain/pages/problems';
 import { useSession } from '@/hooks/core/useSession';
 import { makeStyles } from '@/hooks/core/useTheme';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 
 import { ToolRow } from '../ToolRow';
 import { blockActions, type BlockPlace } from './blockActions';
@@ -25,16 +24,8 @@ export function BlockPanel({ pageId, hasForm, hasTriedPublishing, ...place }: Pr
   const { block, index, count, tools } = place;
   const styles = useStyles();
   const { country } = useSession().workspace;
-
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        tools.open(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [tools]),
-  );
+  const close = () => tools.open(null);
+  useHardwareBack(close);
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.panel]}>
@@ -48,7 +39,7 @@ export function BlockPanel({ pageId, hasForm, hasTriedPublishing, ...place }: Pr
             Block {index + 1} of {count}
           </Text>
         </Column>
-        <Button kind="secondary" label="Done" onPress={() => tools.open(null)} compact />
+        <Button kind="secondary" label="Done" onPress={close} compact />
       </Row>
       <ScrollBody>
         <BlockFields

@@ -3,7 +3,7 @@ import { slugify } from '@/domain/core/text';
 import { newBlock } from '../blocks';
 import type { Block, Item, Look, PageContent, Question, QuestionKind } from '../types';
 
-export interface PageTemplate {
+interface PageTemplate {
   name: string;
   /** Whom it suits. */
   summary: string;

@@ -13,7 +13,7 @@ import type { Server, Tenant } from '../core/server';
 import { findTenant, findWorkspaceId } from '../core/tenants';
 import { readEventView } from '../events/eventPage';
 
-export type PageParams = Record<'workspace' | 'slug', string>;
+type PageParams = Record<'workspace' | 'slug', string>;
 
 /** A request that has found its published page. */
 export interface Visit {

@@ -39,10 +39,11 @@ const stage = `
 .facts{display:flex;flex-wrap:wrap;gap:16px 48px;line-height:1.4}
 dt{margin-bottom:4px;color:var(--softOnStage);font:700 13px/1.4 ${SANS_FONTS};letter-spacing:.1em;text-transform:uppercase}
 dd strong{display:block}
+.paired .event img{order:-1}
 .alone{display:grid;padding:0}
 ${WIDE}{
 .paired{grid-template-columns:1fr 460px;align-items:start;padding-top:40px}
-.paired .words{padding-top:40px}
+.paired .bare{padding-top:40px}
 .paired .words .cta{display:none}
 .solo .pictured{grid-template-columns:1.1fr 1fr}}`;
 
@@ -94,7 +95,7 @@ textarea{resize:vertical}
 .notice{padding-left:16px;border-left:4px solid var(--link)}
 .notice p{margin-top:8px;color:var(--soft)}
 .notice:not(:last-child){margin-bottom:24px}
-.privacy{text-align:center}`;
+.privacy{text-align:center;text-wrap:balance}`;
 
 /** The layout that every look shares. A look sets `--round` and the colours. */
 export const BASE_CSS = frame + stage + blocks + form;

@@ -1,5 +1,5 @@
 /** Each becomes a CSS variable. Every ink must be readable on each ground that it is used on. */
-export interface Colors {
+interface Colors {
   page: string;
   card: string;
   /** The inks of the page and of cards. */
