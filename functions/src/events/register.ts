@@ -115,14 +115,12 @@ async function tryToRegister(
   const known = seen.data();
   if (known && known.status !== 'cancelled') return { registration: known, isRepeat: true };
 
-  let status = application.statusIn(event);
-  while (status) {
-    const registration = await admit(tenant, { eventId: event.id, seen, status }, application);
-    if (registration) return { registration, isRepeat: false };
-    // The last seat has just gone, or one has just been freed.
-    status = application.statusIn((await readLiveEvent(tenant, event.id)).data());
-  }
-  return null;
+  const status = application.statusIn(event);
+  if (!status) return null;
+  const registration = await admit(tenant, { eventId: event.id, seen, status }, application);
+  if (registration) return { registration, isRepeat: false };
+  // A seat has just been freed, or the last one has gone, perhaps to this guest's own double tap.
+  return tryToRegister(tenant, (await readLiveEvent(tenant, event.id)).data(), application);
 }
 
 /** The one way onto a guest list. Resolves to null for a newcomer who is turned away. */
