@@ -21,12 +21,13 @@ import { useDeployment } from './useDeployment';
 const SAMPLE_TOKEN = 'x'.repeat(LINK_TOKEN_LENGTH);
 const testPhoneSchema = sequenceCallables.sendStepTest.input.pick(['phone']);
 
-/** The contact chosen for previews, and until one is, the newest. */
+/** The contact chosen for previews, and until one is, a new one who has an email and a phone. */
 function usePreviewContact() {
   const [chosenId, chooseContact] = useKeptState<string | null>('sequences.previewAs', null);
   const chosen = useDocument('contacts', chosenId).value;
-  const newest = useList({ ...contactsQuery({}), pageSize: 1 }).value?.[0];
-  return { contact: chosen ?? newest ?? null, chooseContact };
+  const newest = useList({ ...contactsQuery({}), pageSize: 5 }).value ?? [];
+  const reachable = newest.find(({ email, phone }) => email && phone);
+  return { contact: chosen ?? reachable ?? newest[0] ?? null, chooseContact };
 }
 
 /** A step as one contact would get it, filled by the same code as on the server. */

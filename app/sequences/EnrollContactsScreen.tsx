@@ -71,10 +71,16 @@ function EnrollForm({ sequence }: { sequence: LiveSequence }) {
           text={whoIsLeftOut(sequence)}
         />
       )}
-      <Field label="When" hint={startNote(sequence, isLater ? startsAt : null)}>
+      <Field label="When" hint={isLater ? null : startNote(sequence, null)}>
         <Segments options={WHEN} {...form.field('isLater')} />
       </Field>
-      {isLater && <DateTimeField label="Start" {...form.field('startsAt')} />}
+      {isLater && (
+        <DateTimeField
+          label="Start"
+          hint={startsAt ? startNote(sequence, startsAt) : null}
+          {...form.field('startsAt')}
+        />
+      )}
     </FormScreen>
   );
 }

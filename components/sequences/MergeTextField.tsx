@@ -1,7 +1,7 @@
-import { useRef, useState, type ComponentProps } from 'react';
+import { useRef, useState, type ComponentProps, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 
-import { Chip, ChipRow, Field, Input, type TextField } from '@/components/ui';
+import { Chip, ChipRow, Field, Input, Row, type TextField } from '@/components/ui';
 import { MERGE_FIELDS, mergeTag, type MergeField } from '@/domain/sequences/mergeFields';
 
 interface Selection {
@@ -11,12 +11,21 @@ interface Selection {
 
 type Props = ComponentProps<typeof TextField> & { fields: readonly MergeField[] };
 
+function WrappingChips({ children }: { children: ReactNode }) {
+  return (
+    <Row wrap style={{ rowGap: 0 }}>
+      {children}
+    </Row>
+  );
+}
+
 /** A text field with a row of merge fields, each of which a tap puts at the cursor. */
 export function MergeTextField({ fields, hint, error, onChange, ...input }: Props) {
   const ref = useRef<TextInput>(null);
   const cursor = useRef<Selection>(null);
   // Set only from an insertion to the next move, since a field held to a selection fights typing.
   const [placedCursor, placeCursor] = useState<Selection>();
+  const Chips = input.multiline ? WrappingChips : ChipRow;
 
   function insert(tag: string) {
     const text = input.value ?? '';
@@ -45,7 +54,7 @@ export function MergeTextField({ fields, hint, error, onChange, ...input }: Prop
         }}
       />
       {!input.readOnly && (
-        <ChipRow>
+        <Chips>
           {fields.map((field) => (
             <Chip
               key={field}
@@ -55,7 +64,7 @@ export function MergeTextField({ fields, hint, error, onChange, ...input }: Prop
               onPress={() => insert(mergeTag(field))}
             />
           ))}
-        </ChipRow>
+        </Chips>
       )}
     </Field>
   );

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, IconButton, Row, Text } from '@/components/ui';
 import type { IconName } from '@/constants/icons';
@@ -15,11 +15,13 @@ interface Removable {
 
 export function FactRow({ icon, text, onRemove }: Removable & { icon: IconName; text: string }) {
   return (
-    <Row gap="md" style={onRemove && styles.removable}>
+    <Row gap="md" style={styles.row}>
       <Icon name={icon} color="primary" />
       <Text fill>{text}</Text>
       {onRemove && (
-        <IconButton icon="close" color="muted" label={`Remove: ${text}`} onPress={onRemove} />
+        <View style={styles.remove}>
+          <IconButton icon="close" color="muted" label={`Remove: ${text}`} onPress={onRemove} />
+        </View>
       )}
     </Row>
   );
@@ -44,6 +46,7 @@ export function ByHandRow() {
 }
 
 const styles = StyleSheet.create({
+  row: { minHeight: space.xxl },
   // The button's target reaches into the card's padding, so that rows with and without it align.
-  removable: { marginVertical: -space.xs, marginRight: -space.md },
+  remove: { marginVertical: -space.md, marginRight: -space.sm },
 });

@@ -15,7 +15,7 @@ import { makeStyles } from '@/hooks/core/useTheme';
 import { STEP_TILES } from './looks';
 
 // Under the middle of a card's icon tile.
-const LINE_INSET = 36;
+const LINE_INSET = 34;
 
 interface Props {
   steps: Step[];

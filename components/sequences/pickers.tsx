@@ -4,6 +4,7 @@ import { Column, OptionRow, optionsOf, PickerSheet, Sheet, type Option } from '@
 import { STAGE_LABELS, type Stage } from '@/domain/contacts/types';
 import { MAX_TAG_LENGTH, normalizeTags } from '@/domain/core/fields';
 import { pagesQuery } from '@/domain/pages/queries';
+import { nameOf } from '@/domain/pages/status';
 import { eventChoicesQuery } from '@/domain/sequences/queries';
 import { useFormat } from '@/hooks/core/useFormat';
 import { useTagList } from '@/hooks/useContacts';
@@ -42,10 +43,10 @@ export function StagePicker(sheet: PickerProps<Stage>) {
 
 export function PagePicker(sheet: PickerProps<string>) {
   const pages = useDraftList(pagesQuery);
-  const options = (pages.value ?? []).map(({ id, content, live }) => ({
-    value: id,
-    label: content.title || 'Untitled page',
-    detail: live?.isPublished ? `/${live.slug}` : 'Not published',
+  const options = (pages.value ?? []).map((page) => ({
+    value: page.id,
+    label: nameOf(page),
+    detail: page.live?.isPublished ? `/${page.live.slug}` : 'Not published',
   }));
   return (
     <PickerSheet

@@ -25,7 +25,7 @@ export type Signal =
   | GuestSignal
   | { kind: 'registrationCancelled'; eventId: string; registrationId: string };
 
-export function causeOf({ kind, registrationId }: Pick<GuestSignal, 'kind' | 'registrationId'>) {
+export function causeOf({ kind, registrationId }: GuestSignal): string {
   return `${kind}:${registrationId}`;
 }
 
@@ -38,6 +38,8 @@ interface Standing {
 /** Why this signal ends the enrollment, or null if it goes on. */
 export function stopReasonFor(signal: Signal, standing: Standing): StopReason | null {
   const { contact, enrollment, sequence } = standing;
+  const wasStartedAs = (kind: EventTriggerKind, guest: GuestSignal) =>
+    enrollment.causeId === causeOf({ ...guest, kind });
   switch (signal.kind) {
     case 'formSubmitted':
       return null;
@@ -57,10 +59,11 @@ export function stopReasonFor(signal: Signal, standing: Standing): StopReason | 
     case 'registered':
       return sequence.goals.map(keyOf).includes(keyOf(signal)) ? 'goal' : null;
     case 'attended':
-    case 'didNotAttend': {
-      const kind = signal.kind === 'attended' ? 'didNotAttend' : 'attended';
-      return enrollment.causeId === causeOf({ ...signal, kind }) ? 'registrationChanged' : null;
-    }
+      if (wasStartedAs('didNotAttend', signal)) return 'registrationChanged';
+      // A walk-in attends without ever having registered.
+      return stopReasonFor({ ...signal, kind: 'registered' }, standing);
+    case 'didNotAttend':
+      return wasStartedAs('attended', signal) ? 'registrationChanged' : null;
     case 'registrationCancelled':
       return enrollment.registration?.id === signal.registrationId ? 'registrationChanged' : null;
   }

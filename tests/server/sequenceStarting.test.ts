@@ -141,6 +141,15 @@ describe('enrolling a group', () => {
     expect(await count('active')).toBe(109);
   });
 
+  test('is not held up by one bad record', async () => {
+    const { business, contact, sequenceId, count } = await startSequence([email('A')]);
+    await business.put('contacts', { ...contact, id: 'has-no-conversation' });
+
+    await business.member.call('enrollGroup', { ...LEADS, sequenceId });
+
+    expect(await count('active')).toBe(1);
+  });
+
   test('starts at the chosen time', async () => {
     const { world, business, sequenceId, wait, got } = await startSequence([email('A')]);
 

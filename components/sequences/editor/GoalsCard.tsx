@@ -42,7 +42,7 @@ export function GoalsCard({ editor }: { editor: SequenceEditor }) {
   return (
     <RulesCard
       title="Stops when someone"
-      note="Add a goal, and nobody is sold what they already chose."
+      note="With a goal, nobody is sold what they already chose."
       addLabel={!isReadOnly && 'Add a goal'}
       choices={choices}
     >

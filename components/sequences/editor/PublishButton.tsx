@@ -18,6 +18,7 @@ export function PublishButton({ editor, publishing, isLive }: Props) {
   const [isListing, setIsListing] = useState(false);
   const isOnline = useIsOnline();
   const { open } = useNavigator();
+  const publishLabel = hasChanges ? 'Publish' : 'Published';
 
   function goTo({ place }: Problem) {
     setIsListing(false);
@@ -29,7 +30,7 @@ export function PublishButton({ editor, publishing, isLive }: Props) {
   return (
     <>
       <Button
-        label={isLive ? 'Publish' : 'Activate'}
+        label={isLive ? publishLabel : 'Activate'}
         busy={publish.isRunning}
         disabled={!isOnline || !hasChanges}
         onPress={problems.length > 0 ? () => setIsListing(true) : publish.run}

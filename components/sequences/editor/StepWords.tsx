@@ -19,7 +19,7 @@ import { MergeTextField } from '../MergeTextField';
 import { PagePicker } from '../pickers';
 
 const EMAIL_HINT =
-  'The word after | stands in for an empty field. A line such as “Book now: https://…” becomes a button.';
+  'What follows | is used when a field is empty. A paragraph such as “Book now: https://…” becomes a button.';
 
 export interface StepProps {
   editor: SequenceEditor;

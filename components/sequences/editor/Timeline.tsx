@@ -65,5 +65,5 @@ export function Timeline({ editor }: { editor: SequenceEditor }) {
 }
 
 const useStyles = makeStyles((palette) => ({
-  open: { borderColor: palette.primary },
+  open: { borderColor: palette.primary, overflow: 'hidden' },
 }));

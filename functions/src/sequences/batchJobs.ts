@@ -1,5 +1,6 @@
 import { FieldPath } from 'firebase-admin/firestore';
 import pMap from 'p-map';
+import pRetry from 'p-retry';
 
 import type { Contact } from '@/domain/contacts/types';
 import { SECOND, type Instant } from '@/domain/core/time';
@@ -9,6 +10,7 @@ import type { Enrollment, Trait } from '@/domain/sequences/types';
 import { atomically, type Changes } from '../core/changes';
 import { collection, exists, privateCollection, read, readList, type Ref } from '../core/documents';
 import { drainDue, JOB_CONCURRENCY } from '../core/dueWork';
+import { logFailure } from '../core/log';
 import type { Server, Tenant } from '../core/server';
 import { BY_HAND, enterAndSave } from './enter';
 import { findSequence, saveEnrollment, timeAt } from './records';
@@ -39,6 +41,16 @@ const JOBS = 'sequenceJobs';
 const PAGE_SIZE = 100;
 const TIME_PER_RUN = 20 * SECOND;
 
+/** One bad record is passed over. If all fail it is an outage, and the page is left for later. */
+async function workOnEach<Item>(page: Item[], work: (item: Item) => Promise<unknown>) {
+  const errors: unknown[] = [];
+  const attempt = (item: Item) =>
+    pRetry(() => work(item), { retries: 2, minTimeout: 200 }).catch((error) => errors.push(error));
+  await pMap(page, attempt, { concurrency: JOB_CONCURRENCY });
+  if (errors.length > 0 && errors.length === page.length) throw errors[0];
+  for (const error of errors) logFailure('A sequence job passed over a record', error);
+}
+
 function replan(tenant: Tenant, ref: Ref<Enrollment>, sequenceId: string) {
   return atomically(tenant, async (changes) => {
     const [seen, sequence] = await Promise.all([read(ref), findSequence(tenant, sequenceId)]);
@@ -58,9 +70,7 @@ async function replanPage(tenant: Tenant, job: Replanning): Promise<Replanning |
     .where('version', '<', sequence?.version ?? Number.MAX_SAFE_INTEGER)
     .limit(PAGE_SIZE)
     .get();
-  await pMap(docs, ({ ref }) => replan(tenant, ref, job.sequenceId), {
-    concurrency: JOB_CONCURRENCY,
-  });
+  await workOnEach(docs, ({ ref }) => replan(tenant, ref, job.sequenceId));
   return docs.length === PAGE_SIZE ? job : null;
 }
 
@@ -82,9 +92,9 @@ async function enrollPage(tenant: Tenant, job: GroupEntry): Promise<GroupEntry |
   if (!sequence) return null;
   const contacts = await readGroupPage(tenant, job);
   const entry = { ...BY_HAND, causeId: job.id, startsAt: job.startsAt, mayRepeat: false };
-  const enterOne = (contact: Contact) =>
-    atomically(tenant, (changes) => enterAndSave(tenant, changes, contact, { sequence, entry }));
-  await pMap(contacts, enterOne, { concurrency: JOB_CONCURRENCY });
+  await workOnEach(contacts, (contact) =>
+    atomically(tenant, (changes) => enterAndSave(tenant, changes, contact, { sequence, entry })),
+  );
   const last = contacts[PAGE_SIZE - 1];
   return last ? { ...job, after: { id: last.id, createdAt: last.createdAt } } : null;
 }

@@ -1,3 +1,5 @@
+import DataLoader from 'dataloader';
+
 import { keyOf, type Entry } from '@/domain/sequences/enrollment';
 import { causeOf, type GuestSignal, type Signal } from '@/domain/sequences/signals';
 import type { LiveSequence } from '@/domain/sequences/types';
@@ -9,14 +11,21 @@ import { findSequence } from './records';
 
 const MAX_KEYS_IN_QUERY = 30;
 
+const gathering = new Map<string, DataLoader<string, LiveSequence[]>>();
+
+/** Triggers that are met at one moment, as by a crowd signing up, share a query. */
 async function findTriggered(tenant: Tenant, keys: string[]): Promise<LiveSequence[]> {
   if (keys.length === 0) return [];
-  const asked = keys.slice(0, MAX_KEYS_IN_QUERY);
-  const found = await Promise.all([
-    readList(collection(tenant, 'liveSequences').where('triggerKeys', 'array-contains-any', asked)),
-    findTriggered(tenant, keys.slice(MAX_KEYS_IN_QUERY)),
-  ]);
-  return found.flat();
+  const sequences = collection(tenant, 'liveSequences');
+  async function findForAll(asked: readonly string[]) {
+    gathering.delete(sequences.path);
+    const found = await readList(sequences.where('triggerKeys', 'array-contains-any', asked));
+    return asked.map((key) => found.filter(({ triggerKeys }) => triggerKeys.includes(key)));
+  }
+  const options = { maxBatchSize: MAX_KEYS_IN_QUERY, batchScheduleFn: setImmediate };
+  const finder = gathering.get(sequences.path) ?? new DataLoader(findForAll, options);
+  gathering.set(sequences.path, finder);
+  return (await Promise.all(keys.map((key) => finder.load(key)))).flat();
 }
 
 async function findLinked(tenant: Tenant, pageId: string): Promise<LiveSequence[]> {
