@@ -25,6 +25,8 @@ module.exports = {
   preset: 'jest-expo/ios',
   testMatch: ['<rootDir>/tests/app/**/*.test.{ts,tsx}'],
   testTimeout: 90_000,
+  // Firebase leaves retry timers running after its app is deleted.
+  forceExit: true,
   setupFilesAfterEnv: ['<rootDir>/tests/app/support/setup.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [

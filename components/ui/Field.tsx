@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { radius, size, space, typography } from '@/constants/theme';
+import { useRevealedOnError } from '@/hooks/core/useFieldScrolling';
 import { makeStyles } from '@/hooks/core/useTheme';
 
 import { Icon } from './Icon';
-import { Column } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -19,8 +20,9 @@ export interface FieldFrameProps {
 /** A label above any control, and its hint or error below. */
 export function Field({ label, hint, error, children }: FieldFrameProps & { children: ReactNode }) {
   const note = error || hint;
+  const ref = useRevealedOnError(Boolean(error));
   return (
-    <Column style={{ gap: space.xs + 2 }}>
+    <View ref={ref} collapsable={false} style={{ gap: space.xs + 2 }}>
       <Text variant="label">{label}</Text>
       {children}
       {note ? (
@@ -28,7 +30,7 @@ export function Field({ label, hint, error, children }: FieldFrameProps & { chil
           {note}
         </Text>
       ) : null}
-    </Column>
+    </View>
   );
 }
 

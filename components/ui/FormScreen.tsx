@@ -43,7 +43,7 @@ export function FormScreen({ form, saveLabel, saveDisabled, children, ...header 
   );
   return (
     <Screen {...header} footer={save}>
-      <ScrollBody>{children}</ScrollBody>
+      <ScrollBody submitCount={form.submitCount}>{children}</ScrollBody>
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { IconName } from '@/constants/icons';
 import { radius, size, space } from '@/constants/theme';
-import { useFocusedFieldInView } from '@/hooks/core/useFocusedFieldInView';
+import { FieldScrollingContext, useFieldScrolling } from '@/hooks/core/useFieldScrolling';
 import type { Loadable } from '@/hooks/core/useLive';
 import { PaneContext } from '@/hooks/core/useNavigator';
 import { makeStyles, useLayout } from '@/hooks/core/useTheme';
@@ -75,16 +75,19 @@ export function Screen({ toolbar, footer, create, children, ...header }: ScreenP
 }
 
 /** A scrolling column of cards or fields, which keeps the focused field clear of the keyboard. */
-export function ScrollBody({ children }: { children: ReactNode }) {
+export function ScrollBody(props: { submitCount?: number; children: ReactNode }) {
+  const { scrollRef, onScroll, scrolling } = useFieldScrolling(props.submitCount ?? 0);
   const styles = useStyles();
   const paddingBottom = useContext(BottomClearance);
   return (
     <ScrollView
-      {...useFocusedFieldInView()}
+      ref={scrollRef}
+      onScroll={onScroll}
+      scrollEventThrottle={32}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.column, styles.scrollContent, { paddingBottom }]}
     >
-      {children}
+      <FieldScrollingContext value={scrolling}>{props.children}</FieldScrollingContext>
     </ScrollView>
   );
 }

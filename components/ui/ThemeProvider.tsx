@@ -1,22 +1,25 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { useMemo, type ReactNode } from 'react';
+import { PaperProvider, useTheme as usePaperDefaults, type MD3Theme } from 'react-native-paper';
 
 import { palettes, type Palette } from '@/constants/theme';
-import { useScheme } from '@/hooks/core/useTheme';
+import { usePalette } from '@/hooks/core/useTheme';
 
-function themesOf(palette: Palette, paper: typeof MD3LightTheme, navigation: typeof DefaultTheme) {
+function themesOf(palette: Palette, paperDefaults: MD3Theme) {
   const { primary, page, card, text, border } = palette;
+  const dark = palette === palettes.dark;
   return {
     navigation: {
-      ...navigation,
+      ...DefaultTheme,
+      dark,
       colors: { primary, card, text, border, background: page, notification: palette.danger },
     },
     paper: {
-      ...paper,
+      ...paperDefaults,
+      dark,
       colors: {
-        ...paper.colors,
+        ...paperDefaults.colors,
         primary,
         onPrimary: palette.onPrimary,
         primaryContainer: palette.tint,
@@ -33,14 +36,15 @@ function themesOf(palette: Palette, paper: typeof MD3LightTheme, navigation: typ
   };
 }
 
-const THEMES = {
-  light: themesOf(palettes.light, MD3LightTheme, DefaultTheme),
-  dark: themesOf(palettes.dark, MD3DarkTheme, DarkTheme),
-};
-
 /** Gives Paper and the navigation our palette, light or dark as the device is. */
 export function ThemeProvider({ children }: { children: ReactNode }) {
-  const { navigation, paper } = THEMES[useScheme()];
+  const palette = usePalette();
+  // Importing Paper's ready-made themes would bring all of its components into the bundle.
+  const paperDefaults = usePaperDefaults();
+  const { navigation, paper } = useMemo(
+    () => themesOf(palette, paperDefaults),
+    [palette, paperDefaults],
+  );
   return (
     <NavigationContainer theme={navigation} documentTitle={{ enabled: false }}>
       <PaperProvider theme={paper}>

@@ -27,6 +27,8 @@ export interface StepOrigin {
   sequenceName: string;
   enrollmentId: string;
   stepId: string;
+  /** Its enrollment ends, or has its next step, as soon as this has gone. */
+  isAwaited: boolean;
 }
 
 export interface EventOrigin {

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 
 import type { Unwatch, Watcher } from '@/services/documents';
 import { describeError } from '@/services/errors';
@@ -33,17 +33,24 @@ export function useLive<Value>({ key, watch, version, trim }: Source<Value>): Lo
   const live = answer?.key === key ? answer.value : undefined;
   const saved = useAppSelector((state) => (live === undefined ? selectSaved(state, key) : null));
 
-  const start = useEffectEvent((currentKey: string) =>
-    watch({
+  // Not `useEffectEvent`, which React 19.2 never renews inside a memo component.
+  const latest = useRef({ watch, trim });
+  useLayoutEffect(() => {
+    latest.current = { watch, trim };
+  });
+
+  useEffect(() => {
+    if (!key || !isOnline) return;
+    const source = latest.current;
+    return source.watch({
       onValue: (value) => {
-        setAnswer({ key: currentKey, value });
+        setAnswer({ key, value });
         setFailure(null);
-        dispatch(answerSaved({ key: currentKey, value: trim ? trim(value) : value }));
+        dispatch(answerSaved({ key, value: source.trim ? source.trim(value) : value }));
       },
-      onError: (error) => setFailure({ key: currentKey, error: describeError(error) }),
-    }),
-  );
-  useEffect(() => (key && isOnline ? start(key) : undefined), [key, version, attempt, isOnline]);
+      onError: (error) => setFailure({ key, error: describeError(error) }),
+    });
+  }, [key, version, attempt, isOnline, dispatch]);
 
   const retry = useCallback(() => {
     setFailure(null);

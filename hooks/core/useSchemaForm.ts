@@ -1,7 +1,7 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useContext, useRef } from 'react';
 import {
   get,
+  set,
   useForm,
   useWatch,
   type DefaultValues,
@@ -11,7 +11,7 @@ import {
   type PathValue,
   type Resolver,
 } from 'react-hook-form';
-import type { AnyObjectSchema, InferType } from 'yup';
+import { ValidationError, type AnyObjectSchema, type InferType } from 'yup';
 
 import { Refusal } from '@/domain/core/refusal';
 import { showError } from '@/services/toast';
@@ -27,6 +27,7 @@ export interface FieldProps<Value> {
 /** What `FormScreen` needs of a form. */
 export interface FormControls {
   submit: () => void;
+  submitCount: number;
   isSubmitting: boolean;
   isDirty: boolean;
   /** True from the moment of a submit, before any render, so that saving may leave the screen. */
@@ -38,6 +39,22 @@ export interface Form<Values extends FieldValues> extends FormControls {
   values: Values;
   /** Spread into any field of the kit. */
   field: <Name extends Path<Values>>(name: Name) => FieldProps<PathValue<Values, Name>>;
+}
+
+// The ready-made yup resolver would put a second copy of react-hook-form in the bundle.
+function resolverOf<Schema extends AnyObjectSchema>(schema: Schema): Resolver<InferType<Schema>> {
+  return (typed, context) => {
+    try {
+      return { values: schema.validateSync(typed, { abortEarly: false, context }), errors: {} };
+    } catch (error) {
+      if (!ValidationError.isError(error)) throw error;
+      const errors = {};
+      for (const { path, type, message } of error.inner) {
+        if (!get(errors, path || 'root')) set(errors, path || 'root', { type, message });
+      }
+      return { values: {}, errors };
+    }
+  };
 }
 
 /**
@@ -54,11 +71,11 @@ export function useSchemaForm<Schema extends AnyObjectSchema>(
   const saving = useRef(false);
   const form = useForm<Values>({
     defaultValues: initial as DefaultValues<Values>,
-    resolver: yupResolver(schema) as Resolver<Values>,
+    resolver: resolverOf(schema),
     context: { country },
   });
   const values = useWatch({ control: form.control }) as Values;
-  const { isDirty, isSubmitting, isSubmitted, errors } = form.formState;
+  const { isDirty, isSubmitting, isSubmitted, submitCount, errors } = form.formState;
 
   async function save(clean: Values) {
     if (saving.current) return;
@@ -81,6 +98,7 @@ export function useSchemaForm<Schema extends AnyObjectSchema>(
     values,
     isDirty,
     isSubmitting,
+    submitCount,
     isSaving: () => saving.current,
     submit: () => void form.handleSubmit(save)(),
     field: (name) => ({

@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { configure } from '@testing-library/react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 // Only native modules are doubled, each by its own library's double where it has one.
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -26,6 +27,8 @@ jest.mock('expo-localization', () => ({
   getCalendars: () => [{ timeZone: 'Europe/London' }],
 }));
 
+// With no native views to measure, a sortable list would warn at every render.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 configure({ asyncUtilTimeout: 30_000 });
 
 // Real listeners answer whenever they like, so updates outside `act` are expected here.

@@ -31,8 +31,12 @@ async function handOver(tenant: Tenant, message: OutboundMessage): Promise<Outco
 
 async function claimSendAndRecord(tenant: Tenant, ref: Ref<OutboundMessage>) {
   const message = await claim(tenant, ref);
-  if (message) await recordOutcome(tenant, ref, message.attempt, await handOver(tenant, message));
-  if (message?.origin.kind === 'step') await continueAfterStep(tenant, message.origin);
+  if (!message) return;
+  const outcome = await handOver(tenant, message);
+  await recordOutcome(tenant, ref, message.attempt, outcome);
+  if (message.origin.kind === 'step' && outcome.status !== 'queued') {
+    await continueAfterStep(tenant, message.origin);
+  }
 }
 
 async function readTypedLine(tenant: Tenant, { contactId, channel }: OutboundMessage) {

@@ -1,9 +1,10 @@
 import { isForward } from '@/domain/messages/sending';
 import type { OutboundMessage } from '@/domain/messages/types';
 
-import { atomically, type Changes } from '../../core/changes';
+import type { Changes } from '../../core/changes';
 import { exists, read, type Found, type Ref } from '../../core/documents';
 import type { Tenant } from '../../core/server';
+import { atomicallyInBulk } from '../../core/sharedCommit';
 import { countStepStatus } from '../../sequences/stepMessages';
 import type { Obstacle } from './obstacle';
 
@@ -35,7 +36,7 @@ export function recordOutcome(
   attempt: number,
   outcome: Outcome,
 ) {
-  return atomically(tenant, async (changes) => {
+  return atomicallyInBulk(tenant, async (changes) => {
     const seen = await read(ref);
     if (!exists(seen) || seen.data().attempt !== attempt) return;
     const { status } = seen.data();
