@@ -1,27 +1,57 @@
-import { VideoView } from 'expo-video';
+import { VideoView, type VideoPlayer } from 'expo-video';
+import { useImperativeHandle, useRef, type Ref } from 'react';
 import { View } from 'react-native';
 
 import { Column, IconButton, Row, Text } from '@/components/ui';
 import { radius } from '@/constants/theme';
 import type { Call } from '@/domain/calls/types';
 import { formatElapsed } from '@/domain/calls/wording';
+import { useIsOnline } from '@/hooks/core/useStore';
 import { makeStyles } from '@/hooks/core/useTheme';
-import { useVoicemailPlayer } from '@/hooks/useVoicemailPlayer';
+import {
+  useVoicemailPlayback,
+  useVoicemailPlayer,
+  type PlayerReports,
+} from '@/hooks/useVoicemailPlayer';
 
 const REWIND_SECONDS = 5;
 
+interface SoundProps extends PlayerReports {
+  link: string;
+  ref: Ref<VideoPlayer>;
+}
+
+/** Mounted only during playback: a native player is costly, and on iOS it can mute a call. */
+function Sound({ link, ref, ...reports }: SoundProps) {
+  const styles = useStyles();
+  const player = useVoicemailPlayer(link, reports);
+  useImperativeHandle(ref, () => player, [player]);
+  return <VideoView player={player} nativeControls={false} style={styles.noPicture} />;
+}
+
 function Player({ call }: { call: Call }) {
   const styles = useStyles();
-  const { player, isStarted, isPlaying, position, toggle } = useVoicemailPlayer(call.id);
+  const isOnline = useIsOnline();
+  const sound = useRef<VideoPlayer>(null);
+  const { playback, start, reports } = useVoicemailPlayback(call.id);
+  const { isPlaying = false, position = 0 } = playback ?? {};
   const percent = Math.min(100, (100 * position) / Math.max(1, call.durationSeconds));
+
+  function playOrPause() {
+    if (!playback) return start.run();
+    // A player that is still loading reports neither.
+    reports.onChange({ isPlaying: !isPlaying });
+    return isPlaying ? sound.current?.pause() : sound.current?.play();
+  }
+
   return (
     <Row>
       <IconButton
         kind="primary"
         icon={isPlaying ? 'pause' : 'play'}
         label={isPlaying ? 'Pause voicemail' : 'Play voicemail'}
-        disabled={toggle.isRunning}
-        onPress={toggle.run}
+        disabled={!playback && (start.isRunning || !isOnline)}
+        onPress={playOrPause}
       />
       <View style={styles.track}>
         <View style={[styles.heard, { width: `${percent}%` }]} />
@@ -32,10 +62,10 @@ function Player({ call }: { call: Call }) {
       <IconButton
         icon="play-back-outline"
         label={`Rewind ${REWIND_SECONDS} seconds`}
-        disabled={!isStarted}
-        onPress={() => player.seekBy(-REWIND_SECONDS)}
+        disabled={!playback}
+        onPress={() => sound.current?.seekBy(-REWIND_SECONDS)}
       />
-      <VideoView player={player} nativeControls={false} style={styles.noPicture} />
+      {playback && <Sound ref={sound} link={playback.link} {...reports} />}
     </Row>
   );
 }
