@@ -1,20 +1,15 @@
 import { useState } from 'react';
 
 import type { CallRoutes } from '@/constants/routes/calls';
+import { afterTyping } from '@/domain/calls/dialing';
 import { whyNotCallable } from '@/domain/calls/reach';
 import { contactsQuery } from '@/domain/contacts/queries';
-import { formatWhileTyping, parsePhone } from '@/domain/core/phone';
+import { parsePhone } from '@/domain/core/phone';
 
 import { useDocument } from './core/useDocument';
 import { useFormat } from './core/useFormat';
 import { useList } from './core/useList';
 import { useSession } from './core/useSession';
-
-const MAX_TYPED_LENGTH = 20;
-
-function keysIn(text: string): string {
-  return text.replace(/[^\d+]/g, '').slice(0, MAX_TYPED_LENGTH);
-}
 
 function useNameOfNumber(phone: string | null): string | undefined {
   const contacts = useList(phone ? contactsQuery({ search: phone }) : null).value;
@@ -36,10 +31,7 @@ export function useDialer(start: CallRoutes['Dialer']) {
   const hasNoPhone = typed === null && contact && !chosenPhone;
 
   function change(next: string) {
-    // Deleting a bracket or a dash would only bring it back, so the digit before it goes too.
-    const lostOnlyPunctuation = text.slice(0, -1) === next && keysIn(next) === keysIn(text);
-    const keys = lostOnlyPunctuation ? keysIn(next).slice(0, -1) : keysIn(next);
-    setTyped(formatWhileTyping(keys, workspace.country));
+    setTyped(afterTyping(text, next, workspace.country));
     setError(null);
   }
 

@@ -65,7 +65,15 @@ export function useOutgoingCall() {
     finish(callId);
   });
 
-  return { ongoing, record, isMicrophoneRefused, callFromApp, callThroughPhone, hangUp };
+  return {
+    ongoing,
+    record,
+    lastDialed: attempt?.to,
+    isMicrophoneRefused,
+    callFromApp,
+    callThroughPhone,
+    hangUp,
+  };
 }
 
 export type OutgoingCall = ReturnType<typeof useOutgoingCall>;

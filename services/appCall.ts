@@ -24,7 +24,10 @@ export function startAppCall(softphone: Softphone, steps: Steps) {
     if (!isOver) await opened.connect(answer);
   }
 
-  const connecting = connect();
+  const connecting = connect().catch((error: unknown) => {
+    // Hanging up closes the line, which fails whatever step was under way.
+    if (!isOver) throw error;
+  });
 
   return {
     connecting,

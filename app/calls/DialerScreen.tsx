@@ -17,7 +17,7 @@ export function DialerScreen({ route }: ScreenProps<'Dialer'>) {
   const outgoing = useOutgoingCall();
   const { number, gap } = useBusinessLine();
   const [isPicking, setIsPicking] = useState(false);
-  const { ongoing, record, hangUp } = outgoing;
+  const { ongoing, record, lastDialed, hangUp } = outgoing;
   const subtitle = number && `From ${number}`;
 
   if (ongoing) {
@@ -46,7 +46,7 @@ export function DialerScreen({ route }: ScreenProps<'Dialer'>) {
     >
       <ScrollBody>
         {gap && <CallSetupBanner gap={gap} />}
-        {record?.to === dialer.phone && <CallCard call={record} />}
+        {record && lastDialed === dialer.phone && <CallCard call={record} />}
         <DialPad dialer={dialer} />
       </ScrollBody>
       {isPicking && (

@@ -12,7 +12,7 @@ export function CallerCard({ call }: { call: Call }) {
   const { open } = useNavigator();
   const phone = otherNumber(call);
   const whyNoNumber = call.placedByMemberId
-    ? 'They called from their forwarding phone, which stays private.'
+    ? 'The number of a forwarding phone stays private.'
     : 'They hid their number, so they cannot be called back.';
   return (
     <Card>

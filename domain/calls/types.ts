@@ -21,7 +21,7 @@ export interface Call extends CallProgress {
   contactName: string | null;
   direction: 'in' | 'out';
   from: string | null;
-  to: string;
+  to: string | null;
   placedByMemberId: string | null;
   status: CallStatus;
   /** Of the conversation, or of the voicemail. */

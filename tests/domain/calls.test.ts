@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { afterTyping } from '@/domain/calls/dialing';
 import { afterProgress, newCall } from '@/domain/calls/progress';
 import { formatElapsed, summarizeCall } from '@/domain/calls/wording';
 
@@ -36,6 +37,19 @@ describe('news of a call, repeated and in any order', () => {
     });
 
     fc.assert(property, { seed: 6 });
+  });
+});
+
+describe('the dialer', () => {
+  it.each(['4155550132', '415.555.0132', 'Office: 415-555-0132 ext. 12', '４１５５５５０１３２'])(
+    'takes the number out of "%s"',
+    (pasted) => {
+      expect(afterTyping('', pasted, 'US')).toBe('(415) 555-0132');
+    },
+  );
+
+  it('deletes a digit together with the bracket after it', () => {
+    expect(afterTyping('(415)', '(415', 'US')).toBe('41');
   });
 });
 

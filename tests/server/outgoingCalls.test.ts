@@ -66,6 +66,16 @@ describe('a call from the app', () => {
     ]);
   });
 
+  it("keeps a teammate's forwarding phone out of the log and the contacts", async () => {
+    const { business, voice } = await startBusinessOnDuty();
+
+    await business.owner.call('callFromApp', { ...SILENT_CALL, to: MEMBERS_PHONE });
+
+    expect(voice.calls).toMatchObject([{ facts: { to: MEMBERS_PHONE } }]);
+    expect(await business.list('calls')).toMatchObject([{ to: null, contactName: null }]);
+    expect(await business.list('contacts')).toEqual([]);
+  });
+
   it('rings once when it is asked for twice at once', async () => {
     const { business, voice } = await startBusinessOnDuty();
     const place = () => business.member.call('callFromApp', SILENT_CALL);

@@ -5,7 +5,7 @@ import { parsePhone } from '@/domain/core/phone';
 import { Refusal } from '@/domain/core/refusal';
 
 import { atomically } from '../core/changes';
-import { collection, doc, readData, readList } from '../core/documents';
+import { doc, readData } from '../core/documents';
 import type { Server, Tenant } from '../core/server';
 import { findTenantByNumber } from '../core/tenants';
 import { idFrom } from '../core/tokens';
@@ -13,15 +13,10 @@ import { admitContact } from '../intake/admitContact';
 import type { CallReport, Routing } from '../providers/voice';
 import { signalSequences } from '../sequences/signals';
 import { recordProgress } from './progress';
-import { readPhonesOnDuty, routingFor } from './routing';
+import { findMemberIdByPhone, readPhonesOnDuty, routingFor } from './routing';
 
 function callersPhone(tenant: Tenant, report: CallReport): string | null {
   return parsePhone(report.from ?? '', tenant.workspace.country);
-}
-
-async function findMemberIdByPhone(tenant: Tenant, phone: string): Promise<string | null> {
-  const query = collection(tenant, 'forwardingPhones').where('phone', '==', phone).limit(1);
-  return (await readList(query))[0]?.id ?? null;
 }
 
 /** The call's record, made by whichever of its events gets here first. */
@@ -62,11 +57,11 @@ function logIncomingCall(tenant: Tenant, report: CallReport): Promise<Call> {
 export async function routeIncomingCall(server: Server, report: CallReport): Promise<Routing> {
   const tenant = await findTenantByNumber(server, report.to);
   if (!tenant) throw new Refusal('not-found', 'No business has this number');
-  const [call, phones] = await Promise.all([
+  const [{ contactName }, phones] = await Promise.all([
     logIncomingCall(tenant, report),
     readPhonesOnDuty(tenant, callersPhone(tenant, report)),
   ]);
-  return routingFor(tenant, call, phones);
+  return routingFor(tenant, { contactName, to: report.to }, phones);
 }
 
 /** Only a member's id is believed, in case a gateway names the phone that answered instead. */

@@ -18,7 +18,7 @@ import { TELEPHONY } from '../providers/telephony';
 import type { CallReport, OutgoingCall } from '../providers/voice';
 import { countOutgoingCall } from './dailyLimit';
 import { recordProgress } from './progress';
-import { ringFor } from './routing';
+import { findMemberIdByPhone, ringFor } from './routing';
 
 function referenceOf({ workspace }: Caller, callId: string): string {
   return `${workspace.id}.${callId}`;
@@ -37,19 +37,25 @@ async function logOutgoingCall(
   caller: Caller,
   changes: Changes,
   id: string,
-  { from, to }: OutgoingCall,
+  { from, to: dialed }: OutgoingCall,
 ) {
-  const logged = await readOwnCall(caller, id);
+  const [logged, teammateId] = await Promise.all([
+    readOwnCall(caller, id),
+    findMemberIdByPhone(caller, dialed),
+  ]);
+  const to = teammateId ? null : dialed;
   if (logged?.to === to && logged.endedAt === null) return;
   if (logged) throw new Refusal('already-exists', 'This call was already made');
 
   await countOutgoingCall(caller, changes);
-  const { contact } = await admitContact(caller, changes, { source: 'Phone call', phone: to });
+  const admission = to
+    ? await admitContact(caller, changes, { source: 'Phone call', phone: to })
+    : null;
   const call = newCall({
     id,
     workspaceId: caller.workspace.id,
-    contactId: contact.id,
-    contactName: contact.name,
+    contactId: admission?.contact.id ?? null,
+    contactName: admission?.contact.name ?? null,
     direction: 'out',
     from,
     to,

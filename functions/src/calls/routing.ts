@@ -1,5 +1,5 @@
 import { whyNotCallable } from '@/domain/calls/reach';
-import { ACCEPT_KEY, RING_SECONDS, type Call } from '@/domain/calls/types';
+import { ACCEPT_KEY, RING_SECONDS } from '@/domain/calls/types';
 
 import { collection, doc, readData, readList } from '../core/documents';
 import type { Tenant } from '../core/server';
@@ -16,6 +16,12 @@ export function ringFor(phones: Ring['phones'], callerId: string, announcement: 
     prompt: `${announcement}. Press ${ACCEPT_KEY} to connect.`,
     acceptKey: ACCEPT_KEY,
   };
+}
+
+/** The member whose forwarding phone this is. Such a number is never logged or made a contact. */
+export async function findMemberIdByPhone(tenant: Tenant, phone: string): Promise<string | null> {
+  const query = collection(tenant, 'forwardingPhones').where('phone', '==', phone).limit(1);
+  return (await readList(query))[0]?.id ?? null;
 }
 
 /** Each phone once, even if two members share it, and never the one that is calling. */
@@ -35,7 +41,11 @@ export async function readPhonesOnDuty(tenant: Tenant, caller: string | null) {
   return [...memberIdsByPhone].map(([number, memberId]) => ({ memberId, number }));
 }
 
-export function routingFor({ workspace }: Tenant, call: Call, phones: Ring['phones']): Routing {
+export function routingFor(
+  { workspace }: Tenant,
+  call: { contactName: string | null; to: string },
+  phones: Ring['phones'],
+): Routing {
   const from = call.contactName ? `, from ${call.contactName}` : '';
   return {
     ring: ringFor(phones, call.to, `A call for ${workspace.name}${from}`),
