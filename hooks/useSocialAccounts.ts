@@ -2,16 +2,15 @@ import { openAuthSessionAsync } from 'expo-web-browser';
 
 import { youtubeChannelSchema } from '@/domain/social/callables';
 import { socialAccountsQuery } from '@/domain/social/queries';
-import { NETWORK_LABELS, type Network } from '@/domain/social/types';
-import { BACK_TO_APP } from '@/site/social/facebookLogin';
+import { BACK_TO_APP, NETWORK_LABELS, type Network } from '@/domain/social/types';
 
 import { useAction } from './core/useAction';
-import { useConfirm } from './core/useConfirm';
 import { useDocument } from './core/useDocument';
 import { useList } from './core/useList';
 import { useNavigator } from './core/useNavigator';
 import { useSchemaForm } from './core/useSchemaForm';
 import { useServer } from './core/useServer';
+import { useConfirmedAction } from './useConfirmedAction';
 
 const WHAT_STOPS: Record<Network, string> = {
   facebook: 'Messenger stops reaching your Inbox, and Instagram is disconnected too.',
@@ -35,23 +34,21 @@ export function useSocialSync() {
 /** The Owner's two actions on a network. Reconnecting is connecting again. */
 export function useSocialConnection(network: Network, onDisconnected?: () => void) {
   const call = useServer();
-  const confirm = useConfirm();
   const { open } = useNavigator();
+  const label = NETWORK_LABELS[network];
+  const question = {
+    title: `Disconnect ${label}?`,
+    message: `${WHAT_STOPS[network]} Nothing is deleted on ${label}.`,
+    confirmLabel: 'Disconnect',
+    isDestructive: true,
+  };
   return {
     connect: useAction(async () => {
       if (network === 'youtube') return open('YouTubeForm');
       // The server finishes the login, and the account then arrives like any other change.
       await openAuthSessionAsync((await call('startFacebookLogin', {})).url, BACK_TO_APP);
     }),
-    disconnect: useAction(async () => {
-      const label = NETWORK_LABELS[network];
-      const isSure = await confirm({
-        title: `Disconnect ${label}?`,
-        message: `${WHAT_STOPS[network]} Nothing is deleted on ${label}.`,
-        confirmLabel: 'Disconnect',
-        isDestructive: true,
-      });
-      if (!isSure) return;
+    disconnect: useConfirmedAction(question, async () => {
       await call('disconnectSocialAccount', { network });
       onDisconnected?.();
     }),

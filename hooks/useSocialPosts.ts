@@ -14,12 +14,12 @@ import { newId } from '@/services/ids';
 import { showDone, showProblem } from '@/services/toast';
 
 import { useAction } from './core/useAction';
-import { useConfirm } from './core/useConfirm';
 import { useDocument } from './core/useDocument';
 import { useList } from './core/useList';
 import { useNavigator } from './core/useNavigator';
 import { useSchemaForm } from './core/useSchemaForm';
 import { useServer } from './core/useServer';
+import { useConfirmedAction } from './useConfirmedAction';
 
 export function useSocialPosts(network?: Network) {
   return useList(socialPostsQuery(network));
@@ -60,7 +60,6 @@ export function useOpenPost({ url }: SocialPost) {
 
 export function useFailedPostActions(post: SocialPost) {
   const call = useServer();
-  const confirm = useConfirm();
   const { open } = useNavigator();
   const { id: postId, draftId } = post;
   return {
@@ -68,13 +67,9 @@ export function useFailedPostActions(post: SocialPost) {
     retry: useAction(async () => {
       if (draftId) announce(await call('publishSocialPost', { draftId, ...contentOf(post) }));
     }),
-    discard: useAction(async () => {
-      const question = {
-        title: 'Discard this draft?',
-        confirmLabel: 'Discard',
-        isDestructive: true,
-      };
-      if (await confirm(question)) await call('discardSocialPost', { postId });
-    }),
+    discard: useConfirmedAction(
+      { title: 'Discard this draft?', confirmLabel: 'Discard', isDestructive: true },
+      () => call('discardSocialPost', { postId }),
+    ),
   };
 }

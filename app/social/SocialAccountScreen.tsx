@@ -8,6 +8,7 @@ import { postableNetworks } from '@/domain/social/posts';
 import type { Network, SocialAccount } from '@/domain/social/types';
 import { useNavigator } from '@/hooks/core/useNavigator';
 import { useSession } from '@/hooks/core/useSession';
+import { useLayout } from '@/hooks/core/useTheme';
 import { useSocialAccount, useSocialConnection, useSocialSync } from '@/hooks/useSocialAccounts';
 import { useSocialPosts } from '@/hooks/useSocialPosts';
 
@@ -35,14 +36,16 @@ function AccountDetail({ account }: { account: SocialAccount }) {
   const posts = useSocialPosts(account.id);
   const sync = useSocialSync();
   const look = NETWORK_LOOKS[account.id];
-  const [network] = postableNetworks([account]);
+  // On a tablet the list beside this screen has the buttons to sync and to post.
+  const isAlone = !useLayout().isTablet;
+  const [network] = isAlone ? postableNetworks([account]) : [];
   return (
     <Screen
       title={account.name}
       subtitle={look.account}
       actions={
         <>
-          <SyncButton sync={sync} />
+          {isAlone && <SyncButton sync={sync} />}
           {isOwner && <OwnerMenu network={account.id} />}
         </>
       }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { MINUTE, type Instant } from '@/domain/core/time';
+import { DAY, MINUTE, type Instant } from '@/domain/core/time';
 
 import { DEMO_PAGE } from '../standIns/meta/accounts';
 import { connectPage } from '../standIns/meta/browser';
@@ -9,19 +9,26 @@ import type { Demo } from './core/demo';
 
 const TIME_TO_ANSWER = 7 * MINUTE;
 
+async function answer(demo: Demo, name: string, body: string) {
+  const { meta } = demo.standIns;
+  const contactId = (await demo.list('contacts', { name }))[0]?.id;
+  await demo.owner.call('markConversationRead', { contactId });
+  // The emulator's trigger goes by the real clock, so it would fail an old reply as too late.
+  if (demo.today - demo.clock.now() > DAY) {
+    await meta.answerOnFacebook(meta.page(DEMO_PAGE), name, body);
+  } else {
+    const messageId = randomUUID();
+    await demo.owner.call('sendMessage', { messageId, contactId, channel: 'messenger', body });
+  }
+}
+
 /** The customer and the Owner take turns, and the customer begins. */
 async function chat(demo: Demo, name: string, start: Instant, lines: string[]) {
   const { meta } = demo.standIns;
   for (const [index, body] of lines.entries()) {
     await demo.goTo(start + index * TIME_TO_ANSWER);
-    if (index % 2 === 0) {
-      await meta.write(meta.page(DEMO_PAGE), name, body);
-    } else {
-      const contactId = (await demo.list('contacts', { name }))[0]?.id;
-      const messageId = randomUUID();
-      await demo.owner.call('markConversationRead', { contactId });
-      await demo.owner.call('sendMessage', { messageId, contactId, channel: 'messenger', body });
-    }
+    if (index % 2 === 0) await meta.write(meta.page(DEMO_PAGE), name, body);
+    else await answer(demo, name, body);
   }
 }
 

@@ -12,7 +12,7 @@ import { parseChannel } from './youtubeChannel';
 export const youtubeChannelSchema = object({
   channel: lineField(MAX_LINK_LENGTH).test(
     'channel',
-    "Enter the channel's @handle, or a link to the channel",
+    "Enter the @handle that YouTube shows under the channel's name",
     (typed) => parseChannel(typed) !== null,
   ),
 });

@@ -50,8 +50,9 @@ function whyInstagramRefusesImage(image: Picture | null): string | null {
 export function findPostProblem({ networks, text, image }: PostContent) {
   const under = (field: keyof PostContent, message: string | null) =>
     message ? { field, message } : null;
-  if (!text && !image) return under('text', 'Write something, or add a photo');
-  if (!networks.includes('instagram')) return null;
+  if (!networks.includes('instagram')) {
+    return text || image ? null : under('text', 'Write something, or add a photo');
+  }
   return (
     under('text', whyInstagramRefusesText(text)) ?? under('image', whyInstagramRefusesImage(image))
   );

@@ -14,6 +14,9 @@ export const NETWORK_LABELS: Record<Network, string> = {
   youtube: 'YouTube',
 };
 
+/** Following this link closes the browser sheet that the app opened for a Facebook login. */
+export const BACK_TO_APP = 'tendril://facebook';
+
 /** How many of an account's latest posts are kept. */
 export const RECENT_POSTS = 20;
 

@@ -1,9 +1,8 @@
 /** @jsxImportSource preact */
+import { BACK_TO_APP } from '@/domain/social/types';
+
 import type { RenderedPage } from '../document';
 import { renderNotice } from '../notice';
-
-/** Following this link closes the browser sheet that the app opened for the login. */
-export const BACK_TO_APP = 'tendril://facebook';
 
 const CHOICE_CSS = `form .button{margin-top:12px}
 .cancel{display:block;padding:10px;text-align:center}

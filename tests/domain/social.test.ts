@@ -15,6 +15,10 @@ test('a post needs text or a photo', () => {
   expect(findPostProblem({ networks: ['facebook'], text: '', image: null })?.field).toBe('text');
 });
 
+test('an empty post for Instagram is asked for a photo, since text alone would not do', () => {
+  expect(findPostProblem({ networks: ['instagram'], text: '', image: null })?.field).toBe('image');
+});
+
 test("Instagram's limits do not hold for Facebook", () => {
   const text = '#garden '.repeat(400);
   expect(findPostProblem({ networks: ['facebook'], text, image: null })).toBeNull();

@@ -33,6 +33,14 @@ test('of several pages only the chosen one is connected, with its Instagram acco
   expect(await business.get('socialAccounts', 'instagram')).toMatchObject({ name: '@fourth_shop' });
 });
 
+test('a page without an Instagram account ends with how to add one', async () => {
+  const { owner } = await (await startWorld()).createBusiness({ number: false });
+
+  const lastPage = await connectPage(owner, PAGE, 'none');
+
+  expect(await lastPage.text()).toContain('To add Instagram');
+});
+
 test('reloading the chooser and tapping a page twice still ends connected', async () => {
   const { read, choose } = await returnFromDialog();
   await read();

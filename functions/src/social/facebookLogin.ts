@@ -70,7 +70,7 @@ async function toChoice(tenant: Tenant, page: ManagedPage): Promise<PageChoice> 
 async function offerPages(tenant: Tenant, request: Request) {
   const { code } = request.query;
   if (typeof code !== 'string') {
-    return renderLoginEnd('Nothing was connected', 'The Facebook login was cancelled.');
+    return renderLoginEnd('Nothing was connected', 'The Facebook login was not finished.');
   }
   const pages = await metaOf(tenant).login.listPages(await logIn(tenant, request, code));
   if (pages.length === 0) {
@@ -93,12 +93,17 @@ async function takeChoice(tenant: Tenant, request: Request) {
     await ref.delete();
   }
   // A second tap finds the login spent, and the page connected by the first.
-  const account = await readData(doc(tenant, 'socialAccounts', 'facebook'));
+  const [account, instagram] = await Promise.all([
+    readData(doc(tenant, 'socialAccounts', 'facebook')),
+    readData(doc(tenant, 'socialAccounts', 'instagram')),
+  ]);
   if (account?.status !== 'connected' || account.externalId !== pageId) {
     throw new Refusal('permission-denied', EXPIRED);
   }
   const text = 'Its Messenger conversations now reach your Inbox, and its posts show under Social.';
-  return renderLoginEnd(`${account.name} is connected`, text);
+  const advice =
+    'To add Instagram, link a professional account to this page on Facebook, then connect again.';
+  return renderLoginEnd(`${account.name} is connected`, instagram ? text : `${text} ${advice}`);
 }
 
 export function facebookLoginRoutes(server: Server) {
