@@ -15,7 +15,6 @@ const PACKAGES_TO_COMPILE = [
   'uuid',
   'immer',
   '@reduxjs',
-  '@hookform',
   'react-redux',
   'redux-remember',
   'preact',

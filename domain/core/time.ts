@@ -1,5 +1,6 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { format } from 'date-fns/format';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
 /** Milliseconds since 1970. Every time is stored this way and shown in a named zone. */
 export type Instant = number;
@@ -12,9 +13,9 @@ export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-/** Formats with a date-fns pattern. Prefer the named formats below. */
+/** Formats with a date-fns pattern that names no zone. Prefer the named formats below. */
 export function formatIn(instant: Instant, zone: string, pattern: string): string {
-  return formatInTimeZone(instant, zone, pattern);
+  return format(toZonedTime(instant, zone), pattern);
 }
 
 export function dayOf(instant: Instant, zone: string): Day {
