@@ -8,7 +8,7 @@ import { SubmissionScreen } from '@/app/pages/SubmissionScreen';
 
 import type { NavigationArea } from '../area';
 
-export const pagesNavigation: NavigationArea = {
+export const pagesNavigation = {
   lists: { pages: PageListScreen },
   screens: {
     NewPage: { component: NewPageScreen, isWide: true },
@@ -18,4 +18,4 @@ export const pagesNavigation: NavigationArea = {
     Submission: { component: SubmissionScreen },
     BrandSettings: { component: BrandSettingsScreen },
   },
-};
+} satisfies NavigationArea;
