@@ -4,10 +4,10 @@ import { DialerScreen } from '@/app/calls/DialerScreen';
 
 import type { NavigationArea } from '../area';
 
-export const callsNavigation: NavigationArea = {
+export const callsNavigation = {
   lists: { calls: CallListScreen },
   screens: {
     CallDetail: { component: CallDetailScreen },
     Dialer: { component: DialerScreen },
   },
-};
+} satisfies NavigationArea;

@@ -5,11 +5,11 @@ import { YouTubeFormScreen } from '@/app/social/YouTubeFormScreen';
 
 import type { NavigationArea } from '../area';
 
-export const socialNavigation: NavigationArea = {
+export const socialNavigation = {
   lists: { social: SocialScreen },
   screens: {
     SocialAccountDetail: { component: SocialAccountScreen },
     SocialPostForm: { component: SocialPostFormScreen },
     YouTubeForm: { component: YouTubeFormScreen },
   },
-};
+} satisfies NavigationArea;
