@@ -6,11 +6,11 @@ import { InboxScreen } from '@/app/inbox/InboxScreen';
 
 import type { NavigationArea } from '../area';
 
-export const contactsNavigation: NavigationArea = {
+export const contactsNavigation = {
   lists: { inbox: InboxScreen, contacts: ContactListScreen },
   screens: {
     Conversation: { component: ConversationScreen },
     ContactDetail: { component: ContactDetailScreen },
     ContactForm: { component: ContactFormScreen },
   },
-};
+} satisfies NavigationArea;

@@ -11,7 +11,7 @@ import { TeamScreen } from '@/app/team/TeamScreen';
 
 import type { NavigationArea } from '../area';
 
-export const settingsNavigation: NavigationArea = {
+export const settingsNavigation = {
   lists: { settings: SettingsScreen },
   screens: {
     ProfileSettings: { component: ProfileScreen },
@@ -24,4 +24,4 @@ export const settingsNavigation: NavigationArea = {
     InviteMember: { component: InviteMemberScreen },
     MemberSettings: { component: MemberScreen },
   },
-};
+} satisfies NavigationArea;

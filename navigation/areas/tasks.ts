@@ -3,7 +3,7 @@ import { TaskListScreen } from '@/app/tasks/TaskListScreen';
 
 import type { NavigationArea } from '../area';
 
-export const tasksNavigation: NavigationArea = {
+export const tasksNavigation = {
   lists: { tasks: TaskListScreen },
   screens: { TaskForm: { component: TaskFormScreen } },
-};
+} satisfies NavigationArea;
