@@ -9,22 +9,27 @@ import {
   SectionHeading,
   Text,
 } from '@/components/ui';
+import { expiryOf } from '@/domain/team/invites';
 import type { Invite } from '@/domain/team/types';
 import { ROLE_LABELS } from '@/domain/workspaces/types';
-import { useFormat } from '@/hooks/core/useFormat';
+import { useFormat, useNow } from '@/hooks/core/useFormat';
 import { useCancelInvite, useInviteList } from '@/hooks/useTeam';
 
 function InviteRow({ invite }: { invite: Invite }) {
   const format = useFormat();
   const cancel = useCancelInvite(invite);
+  const expiry = expiryOf(invite);
+  const hasExpired = useNow() >= expiry;
   return (
     <Card>
       <Row gap="md">
-        <IconTile name="mail-outline" tone="amber" />
+        <IconTile name="mail-outline" tone={hasExpired ? 'grey' : 'amber'} />
         <Column gap="none" accessible fill>
           <Text variant="label">{invite.email}</Text>
           <Text variant="small" color="muted">
-            {ROLE_LABELS[invite.role]} · {format.nearDay(invite.createdAt)}
+            {hasExpired
+              ? 'Expired. Invite them again'
+              : `${ROLE_LABELS[invite.role]} · Expires ${format.date(expiry)}`}
           </Text>
         </Column>
         <IconButton

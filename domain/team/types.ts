@@ -7,13 +7,14 @@ export interface ForwardingPhone {
   phone: string;
 }
 
-/** An open invitation, one for each address. Answering or cancelling it deletes it. */
+/** An invitation, one for each address. Answering or withdrawing it deletes it. */
 export interface Invite {
   id: string;
   workspaceId: string;
   /** In lower case. */
   email: string;
   role: Role;
+  inviterId: string;
   inviterName: string;
   createdAt: Instant;
 }

@@ -1,4 +1,5 @@
 import type { Overrides } from '@/dev/server/host';
+import { DAY } from '@/domain/core/time';
 
 import { startWorld } from '../support/world';
 
@@ -72,6 +73,46 @@ describe('an invitation', () => {
     const [invite] = await business.list('invites');
 
     await business.owner.call('cancelInvite', { inviteId: invite?.id });
+
+    await expect(casey.call('acceptInvite', { workspaceId })).rejects.toThrow('no longer open');
+  });
+
+  it('can be neither seen nor accepted after 14 days', async () => {
+    const { world, casey, workspaceId } = await inviteCasey();
+
+    world.clock.advance(14 * DAY);
+
+    expect(await casey.call('listMyInvites')).toEqual([]);
+    await expect(casey.call('acceptInvite', { workspaceId })).rejects.toThrow('no longer open');
+  });
+
+  it('is open again when it is repeated after it expired', async () => {
+    const { world, business, casey } = await inviteCasey();
+    world.clock.advance(14 * DAY);
+
+    await business.owner.call('inviteMember', { email: casey.email });
+
+    expect(await casey.call('listMyInvites')).toHaveLength(1);
+  });
+
+  it.each(['removeMember', 'setMemberRole'])(
+    "is withdrawn when %s ends its sender's ownership",
+    async (name) => {
+      const { business } = await inviteCasey();
+      const { owner: sender, member: successor } = business;
+      await sender.call('setMemberRole', { memberId: successor.uid, role: 'owner' });
+
+      await successor.call(name, { memberId: sender.uid, role: 'member' });
+
+      expect(await business.list('invites')).toEqual([]);
+    },
+  );
+
+  it('cannot be accepted if it was sent just as its sender stopped being an owner', async () => {
+    const { business, casey, workspaceId } = await inviteCasey();
+    const [invite] = await business.list('invites');
+
+    await business.put('invites', { ...invite, inviterId: business.member.uid });
 
     await expect(casey.call('acceptInvite', { workspaceId })).rejects.toThrow('no longer open');
   });

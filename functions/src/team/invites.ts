@@ -1,6 +1,7 @@
 import type { InputOf } from '@/domain/callables';
 import { Refusal } from '@/domain/core/refusal';
 import { dayOf } from '@/domain/core/time';
+import { INVITE_DAYS } from '@/domain/team/invites';
 import type { Invite } from '@/domain/team/types';
 
 import { atomically, type Changes } from '../core/changes';
@@ -26,7 +27,7 @@ async function emailInvite(tenant: Tenant, changes: Changes, { email, inviterNam
     body: [
       `${inviterName} invited you to join ${name} on Tendril, where the team answers its customers and shares its tasks.`,
       `Open the Tendril app and sign in with Google as ${email}. The invitation is waiting on the first screen, or in Settings if you already use Tendril.`,
-      "If you weren't expecting this, you can ignore it.",
+      `It expires in ${INVITE_DAYS} days. If you weren't expecting it, you can ignore it.`,
     ].join('\n\n'),
   });
   return true;
@@ -46,12 +47,19 @@ export function inviteMember(caller: Caller, { email, role }: InputOf<'inviteMem
       workspaceId: caller.workspace.id,
       email,
       role,
+      inviterId: caller.member.id,
       inviterName: caller.member.displayName,
       createdAt: caller.now(),
     };
     changes.set(ref, invite);
     return { wasEmailed: await emailInvite(caller, changes, invite) };
   });
+}
+
+/** Without this, an owner could invite a second address of their own and return after a removal. */
+export async function withdrawInvitesFrom(tenant: Tenant, changes: Changes, memberId: string) {
+  const { docs } = await collection(tenant, 'invites').where('inviterId', '==', memberId).get();
+  for (const { ref } of docs) changes.delete(ref);
 }
 
 export async function cancelInvite(caller: Caller, { inviteId }: InputOf<'cancelInvite'>) {

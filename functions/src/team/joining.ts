@@ -2,11 +2,12 @@ import type { Query } from 'firebase-admin/firestore';
 
 import type { InputOf } from '@/domain/callables';
 import { Refusal } from '@/domain/core/refusal';
+import { expiryOf } from '@/domain/team/invites';
 import type { Invite, ReceivedInvite } from '@/domain/team/types';
 
 import { atomically } from '../core/changes';
-import { doc, exists, read, readList } from '../core/documents';
-import type { Server, SignedInCaller } from '../core/server';
+import { doc, exists, read, readData, readList } from '../core/documents';
+import type { Server, SignedInCaller, Tenant } from '../core/server';
 import { findTenant } from '../core/tenants';
 import { accountDoc, newMember } from '../workspaces/members';
 import { handOver } from './handover';
@@ -16,9 +17,17 @@ import { stageLeaving } from './leaving';
 const MAX_INVITES_SHOWN = 20;
 const NOT_OPEN = 'This invitation is no longer open';
 
-async function asReceived(server: Server, { workspaceId, role, inviterName }: Invite) {
+/** One that was sent just as its sender stopped being an owner can have escaped withdrawal. */
+async function isOpen(tenant: Tenant, invite: Invite) {
+  const inviter = await readData(doc(tenant, 'members', invite.inviterId));
+  return inviter?.role === 'owner' && tenant.now() < expiryOf(invite);
+}
+
+async function asReceived(server: Server, invite: Invite) {
+  const { workspaceId, role, inviterName } = invite;
   const tenant = await findTenant(server, workspaceId);
-  return tenant && { workspaceId, role, inviterName, workspaceName: tenant.workspace.name };
+  if (!tenant || !(await isOpen(tenant, invite))) return null;
+  return { workspaceId, role, inviterName, workspaceName: tenant.workspace.name };
 }
 
 export async function listMyInvites(caller: SignedInCaller): Promise<ReceivedInvite[]> {
@@ -46,7 +55,9 @@ export async function acceptInvite(
       read(doc(tenant, 'members', uid)),
     ]);
     if (account.data()?.workspaceId === workspaceId) return null;
-    if (!exists(invite)) throw new Refusal('not-found', NOT_OPEN);
+    if (!exists(invite) || !(await isOpen(tenant, invite.data()))) {
+      throw new Refusal('not-found', NOT_OPEN);
+    }
     changes.deleteSeen(invite);
     changes.setSeen(member, newMember(caller, invite.data().role));
     changes.setSeen(account, { workspaceId });

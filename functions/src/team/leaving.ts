@@ -8,6 +8,7 @@ import type { Caller, Server, Tenant } from '../core/server';
 import { findTenant } from '../core/tenants';
 import { accountDoc, readActiveMember } from '../workspaces/members';
 import { handOver, stageHandover, type Handover } from './handover';
+import { withdrawInvitesFrom } from './invites';
 import { holdAnotherOwner } from './roles';
 
 /** Ends a membership. Once that is committed, give the result to `handOver`. */
@@ -24,6 +25,7 @@ async function stageDeparture(
   }
   changes.updateSeen(member, { status: 'removed', role: 'member', onDuty: false });
   changes.delete(doc(tenant, 'forwardingPhones', member.id));
+  await withdrawInvitesFrom(tenant, changes, member.id);
   return stageHandover(tenant, changes, people);
 }
 

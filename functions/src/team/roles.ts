@@ -5,6 +5,7 @@ import type { Member } from '@/domain/workspaces/types';
 import { atomically, type Changes } from '../core/changes';
 import type { Caller, Tenant } from '../core/server';
 import { ownersQuery, readActiveMember } from '../workspaces/members';
+import { withdrawInvitesFrom } from './invites';
 
 /**
  * Whether an owner remains without `member`. If so, `changes` commit only while that other owner
@@ -27,5 +28,6 @@ export function setMemberRole(caller: Caller, { memberId, role }: InputOf<'setMe
       throw new Refusal('failed-precondition', message, { field: 'role' });
     }
     changes.updateSeen(seen, { role });
+    await withdrawInvitesFrom(caller, changes, memberId);
   });
 }
