@@ -20,7 +20,7 @@ async function startWithTwoContacts() {
 
 async function payAndRegister(world, business, contactId) {
   await connectPayments(world, business);
-  await createPaymentLink(business, { contactId });
+  await createPaymentLink(business, { contactId, description: 'Patio for May Quillfeather' });
   const { eventId } = await publishEvent(business);
   await business.member.call('addGuest', { eventId, contactId });
 }

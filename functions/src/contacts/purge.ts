@@ -2,6 +2,7 @@ import type { Query } from 'firebase-admin/firestore';
 
 import { addressesOf } from '@/domain/contacts/addresses';
 import { TIME_UNTIL_PURGE } from '@/domain/contacts/types';
+import type { PaymentLink } from '@/domain/payments/types';
 
 import { atomically, type Changes } from '../core/changes';
 import { doc, exists, pagesOf, read } from '../core/documents';
@@ -16,13 +17,19 @@ import { findRecords, RECORD_COLLECTIONS } from './records';
 
 const CONTACTS_AT_ONCE = 10;
 
+// The business's books keep the payment, but not who made it, which a typed description can tell.
+const ANONYMOUS_PAYMENT = {
+  contactId: null,
+  contactName: null,
+  description: 'Erased with its contact',
+} satisfies Partial<PaymentLink>;
+
 async function eraseRecords(tenant: Tenant, changes: Changes, contactId: string) {
   await eraseRecordings(tenant, contactId);
   await purgeRegistrations(tenant, contactId);
   for (const ref of await findRecords(tenant, contactId, RECORD_COLLECTIONS)) {
-    // The business's books keep the payment, though not who made it.
-    if (ref.parent.id !== 'paymentLinks') changes.delete(ref);
-    else changes.update(ref, { contactId: null, contactName: null });
+    if (ref.parent.id === 'paymentLinks') changes.update(ref, ANONYMOUS_PAYMENT);
+    else changes.delete(ref);
   }
   changes.delete(doc(tenant, 'conversations', contactId));
 }

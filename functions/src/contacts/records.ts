@@ -1,3 +1,4 @@
+import type { CollectionName, Collections } from '@/domain/collections';
 import type { AboutContact, Contact } from '@/domain/contacts/types';
 import { Refusal } from '@/domain/core/refusal';
 
@@ -5,20 +6,29 @@ import type { Changes } from '../core/changes';
 import { doc, pagesOf, privateCollection, readExisting, type Ref } from '../core/documents';
 import type { Tenant } from '../core/server';
 
+type CollectionWith<Field extends string> = {
+  [Name in CollectionName]: Field extends keyof Collections[Name] ? Name : never;
+}[CollectionName];
+
+// Both are written as records so that the compiler names any collection that is left out.
+
 /** The collections whose documents are `AboutContact`, besides the contact's one conversation. */
-const NAMING_COLLECTIONS = [
-  'submissions',
-  'enrollments',
-  'registrations',
-  'tasks',
-  'salesCalls',
-  'paymentLinks',
-  'reviewRequests',
-  'calls',
-];
+const NAMING_COLLECTIONS = Object.keys({
+  submissions: true,
+  enrollments: true,
+  registrations: true,
+  tasks: true,
+  salesCalls: true,
+  paymentLinks: true,
+  reviewRequests: true,
+  calls: true,
+} satisfies Record<Exclude<CollectionWith<'contactName'>, 'conversations'>, true>);
 
 /** These are only ever shown under their contact, so they hold no name. */
-const TIMELINE_COLLECTIONS = ['messages', 'activities'];
+const TIMELINE_COLLECTIONS = Object.keys({
+  messages: true,
+  activities: true,
+} satisfies Record<Exclude<CollectionWith<'contactId'>, CollectionWith<'contactName'>>, true>);
 
 export const RECORD_COLLECTIONS = [...NAMING_COLLECTIONS, ...TIMELINE_COLLECTIONS];
 
