@@ -7,7 +7,7 @@ import { StepPreviewScreen } from '@/app/sequences/StepPreviewScreen';
 
 import type { NavigationArea } from '../area';
 
-export const sequencesNavigation: NavigationArea = {
+export const sequencesNavigation = {
   lists: { sequences: SequenceListScreen },
   screens: {
     SequenceDetail: { component: SequenceDetailScreen },
@@ -16,4 +16,4 @@ export const sequencesNavigation: NavigationArea = {
     EnrollContacts: { component: EnrollContactsScreen },
     Enrollment: { component: EnrollmentScreen },
   },
-};
+} satisfies NavigationArea;

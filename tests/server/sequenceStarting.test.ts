@@ -1,4 +1,5 @@
 import { fillContacts } from '@/dev/bench/harness/fill';
+import { publishEvent } from '@/dev/server/events';
 import { formPage, publishPage } from '@/dev/server/pages';
 import { publishSequence, saveSequence } from '@/dev/server/sequences';
 import { DAY, HOUR } from '@/domain/core/time';
@@ -83,6 +84,52 @@ test('a tag starts its sequence however it is typed', async () => {
   await world.deliver();
 
   expect(got(tagged)).toEqual(['A']);
+});
+
+describe('an event', () => {
+  async function startWithEvent(contentFor) {
+    const running = await startSequence([email('A', 1)]);
+    const { world, business, contact } = running;
+    const { eventId, url } = await publishEvent(business);
+    await running.republish(contentFor({ kind: 'registered', eventId }));
+    async function register() {
+      await world.postForm(url, { name: contact.name, email: contact.email });
+      await world.deliver();
+    }
+    return { ...running, register };
+  }
+
+  const seeYouThere = (rule) => ({
+    triggers: [rule],
+    steps: [email('A', 0, { subject: '{{event_title}} is {{event_place}}' })],
+  });
+
+  test("fills the event's fields for someone who registers", async () => {
+    const { register, got } = await startWithEvent(seeYouThere);
+
+    await register();
+
+    expect(got()).toContain('Open day is Online');
+  });
+
+  test('is not spoken of to someone who has no registration', async () => {
+    const { enroll, enrollment } = await startWithEvent(seeYouThere);
+
+    await enroll();
+
+    expect((await enrollment()).history).toMatchObject([
+      { skipReason: 'Not registered for an event' },
+    ]);
+  });
+
+  test('ends the invitations for someone who registers', async () => {
+    const { enroll, register, enrollment } = await startWithEvent((rule) => ({ goals: [rule] }));
+    await enroll();
+
+    await register();
+
+    expect(await enrollment()).toMatchObject({ stopReason: 'goal' });
+  });
 });
 
 describe('enrolling by hand', () => {

@@ -1,10 +1,11 @@
-import { Fragment } from 'react';
+import { useContext, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { Card, Chip, Detail, Icon, Row, Touchable } from '@/components/ui';
 import { findStepProblem } from '@/domain/sequences/problems';
 import { STEP_CHANNELS } from '@/domain/sequences/types';
 import { STEP_CHANNEL_LABELS } from '@/domain/sequences/wording';
+import { FieldScrollingContext } from '@/hooks/core/useFieldScrolling';
 import { makeStyles } from '@/hooks/core/useTheme';
 import type { SequenceEditor } from '@/hooks/useSequenceEditor';
 
@@ -12,6 +13,9 @@ import { StepSummary, TimelineLine, TimelineLink } from '../StepSummary';
 import { StepForm } from './StepForm';
 import type { StepProps } from './StepWords';
 import { TriggersCard } from './TriggersCard';
+
+// In milliseconds: a scroll view reports its new offset a frame or two after its content shrinks.
+const TIME_TO_SETTLE = 80;
 
 function StepCard({ editor, step }: StepProps) {
   const styles = useStyles();
@@ -33,16 +37,35 @@ function StepCard({ editor, step }: StepProps) {
   );
 }
 
+/** Opening a step folds another and moving one shifts it, so either brings it back into sight. */
+function TimelineStep({ editor, step }: StepProps) {
+  const { steps } = editor.content;
+  const ref = useRef<View>(null);
+  const reveal = useContext(FieldScrollingContext)?.reveal;
+  const openPlace = editor.openStepId === step.id ? steps.indexOf(step) : null;
+  const isOnlyStep = steps.length === 1;
+
+  useEffect(() => {
+    if (openPlace === null || isOnlyStep) return;
+    const timer = setTimeout(() => reveal?.(ref.current), TIME_TO_SETTLE);
+    return () => clearTimeout(timer);
+  }, [openPlace, isOnlyStep, reveal]);
+
+  return (
+    <View ref={ref} collapsable={false}>
+      <TimelineLink steps={steps} step={step} />
+      <StepCard editor={editor} step={step} />
+    </View>
+  );
+}
+
 export function Timeline({ editor }: { editor: SequenceEditor }) {
   const { steps } = editor.content;
   return (
     <View>
       <TriggersCard editor={editor} />
       {steps.map((step) => (
-        <Fragment key={step.id}>
-          <TimelineLink steps={steps} step={step} />
-          <StepCard editor={editor} step={step} />
-        </Fragment>
+        <TimelineStep key={step.id} editor={editor} step={step} />
       ))}
       {!editor.isReadOnly && (
         <>

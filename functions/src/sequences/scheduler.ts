@@ -4,10 +4,11 @@ import { hasReachedGoal, planned, stopped } from '@/domain/sequences/enrollment'
 import { lastMessageOf } from '@/domain/sequences/schedule';
 import type { Enrollment } from '@/domain/sequences/types';
 
-import { atomically, type Changes } from '../core/changes';
+import type { Changes } from '../core/changes';
 import { doc, exists, read, readData, type Found } from '../core/documents';
 import { drainDue } from '../core/dueWork';
 import type { Server, Tenant } from '../core/server';
+import { atomicallyInBulk } from '../core/sharedCommit';
 import { outboundMessages } from '../messages/outbound/queue';
 import { findSequence, saveEnrollment, timeAt } from './records';
 import { takeDueSteps, TIME_TO_SEND } from './takeSteps';
@@ -54,7 +55,7 @@ async function advance(tenant: Tenant, changes: Changes, before: Enrollment): Pr
 /** Does whatever is due for an enrollment. Safe to call at any time, from any number of processes. */
 export function runEnrollment(tenant: Tenant, found: Found<Enrollment>) {
   let attempts = 0;
-  return atomically(tenant, async (changes) => {
+  return atomicallyInBulk(tenant, async (changes) => {
     attempts += 1;
     const seen = attempts === 1 ? found : await read(found.ref);
     if (!exists(seen) || seen.get('status') !== 'active') return;

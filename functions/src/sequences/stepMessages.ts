@@ -11,7 +11,6 @@ import type { Obstacle } from '../messages/outbound/obstacle';
 import { findSequence } from './records';
 import { runEnrollment } from './scheduler';
 import { moveCounts } from './stats';
-import { TIME_TO_SEND } from './takeSteps';
 
 const WAIT_WHILE_PAUSED = 5 * MINUTE;
 
@@ -56,8 +55,7 @@ export function countStepStatus(
 
 /** Goes on at once with an enrollment that was only waiting for this step's message to go. */
 export async function continueAfterStep(tenant: Tenant, origin: StepOrigin) {
+  if (!origin.isAwaited) return;
   const seen = await read(doc(tenant, 'enrollments', origin.enrollmentId));
-  if (!exists(seen)) return;
-  const isWaiting = (seen.data().nextRunAt ?? Infinity) <= tenant.now() + TIME_TO_SEND;
-  if (isWaiting) await runEnrollment(tenant, seen);
+  if (exists(seen)) await runEnrollment(tenant, seen);
 }

@@ -2,10 +2,11 @@ import type { Contact } from '@/domain/contacts/types';
 import { SECOND } from '@/domain/core/time';
 import { eventMergeValues } from '@/domain/events/wording';
 import { addressOn } from '@/domain/messages/reachability';
+import type { StepOrigin } from '@/domain/messages/types';
 import { pageUrlOf } from '@/domain/pages/address';
 import { completed, planned } from '@/domain/sequences/enrollment';
 import { EVENT_FIELDS, mergeValuesFor, type MergeValues } from '@/domain/sequences/mergeFields';
-import { stepsAhead } from '@/domain/sequences/schedule';
+import { lengthOf, stepsAhead } from '@/domain/sequences/schedule';
 import { whySkipped } from '@/domain/sequences/skipping';
 import { dependsOn, fillStep, fillStepWithShortLinks } from '@/domain/sequences/stepText';
 import type { Enrollment, LiveSequence, Step, StepRecord } from '@/domain/sequences/types';
@@ -55,14 +56,25 @@ function findSkipReason(tenant: Tenant, journey: Journey, step: Step, values: Me
     : null;
 }
 
+function originOf({ sequence, enrollment }: Journey, stepId: string): StepOrigin {
+  const [, following] = stepsAhead(sequence.steps, enrollment);
+  return {
+    kind: 'step',
+    sequenceId: sequence.id,
+    sequenceName: sequence.title,
+    enrollmentId: enrollment.id,
+    stepId,
+    isAwaited: !following || lengthOf(following.delay) === 0,
+  };
+}
+
 async function takeStep(
   tenant: Tenant,
   changes: Changes,
   journey: Journey,
   step: Step,
 ): Promise<StepRecord> {
-  const { contact, enrollment } = journey;
-  const { id: sequenceId, title: sequenceName } = journey.sequence;
+  const { sequence, contact, enrollment } = journey;
   const { id: stepId, channel, assigneeId } = step;
   const values = await readValues(tenant, journey, step);
   const skipReason = findSkipReason(tenant, journey, step, values);
@@ -72,7 +84,13 @@ async function takeStep(
   const id = idFrom(enrollment.id, stepId);
   if (channel === 'task') {
     const title = fillStep(step, values).body;
-    await stageTask(tenant, changes, { id, title, assigneeId, contact, sequenceName });
+    await stageTask(tenant, changes, {
+      id,
+      title,
+      assigneeId,
+      contact,
+      sequenceName: sequence.title,
+    });
     return record;
   }
   const token = newLinkToken();
@@ -85,7 +103,7 @@ async function takeStep(
     contactId: contact.id,
     channel,
     address: addressOn(channel, contact) ?? '',
-    origin: { kind: 'step', sequenceId, sequenceName, enrollmentId: enrollment.id, stepId },
+    origin: originOf(journey, stepId),
   });
   return { ...record, messageId: id };
 }
