@@ -13,11 +13,16 @@ export function useBrandForm() {
   const { brand: saved, privacyUrl } = useSession().workspace;
   const call = useServer();
   const { back } = useNavigator();
-  const form = useSchemaForm(brandSchema, { ...saved, privacyUrl }, async (values) => {
-    await call('updateBrand', values);
-    showDone('Brand saved');
-    back();
-  });
+  const form = useSchemaForm(
+    brandSchema,
+    { ...saved, privacyUrl },
+    async (values) => {
+      await call('updateBrand', values);
+      showDone('Brand saved');
+      back();
+    },
+    { followsInitial: true },
+  );
   const { logoImageId } = form.values;
   const color = parseColor(form.values.color) ?? saved.color;
   const brand = useMemo(() => ({ color, logoImageId }), [color, logoImageId]);
