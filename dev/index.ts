@@ -8,6 +8,7 @@ import { DatePicker } from '@/device/DatePicker';
 import { HtmlView } from '@/device/HtmlView';
 import { shareFile } from '@/device/shareFile';
 
+import { LOOPBACK } from './addresses';
 import { BrowserDatePicker } from './app/BrowserDatePicker';
 import { BrowserHtmlView } from './app/BrowserHtmlView';
 import { downloadFile } from './app/downloadFile';
@@ -15,7 +16,6 @@ import { connectToEmulators } from './app/emulatedBackend';
 import { standInSoftphone } from './app/standInSoftphone';
 import { testGoogleAccount, withChooser } from './app/testLogins';
 
-const LOOPBACK = '127.0.0.1';
 // The Android emulator's name for the computer that it runs on.
 const ANDROID_LOOPBACK = '10.0.2.2';
 

@@ -15,6 +15,7 @@ function AndroidDatePicker({ mode, value, zone, onPick, onCancel }: DatePickerPr
       timeZoneName: zone,
       onValueChange: (_event, date) => onPick(date.getTime()),
       onDismiss: onCancel,
+      onError: onCancel,
     }),
   );
   useEffect(() => {

@@ -5,7 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Routes } from '@/constants/routes';
 import { size } from '@/constants/theme';
+import { useNavigator } from '@/hooks/core/useNavigator';
 import { makeStyles, useLayout } from '@/hooks/core/useTheme';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 
 import { PillBar } from './PillBar';
 import { isWideScreen } from './screens';
@@ -24,15 +26,20 @@ export function Shell({ routes, children }: Props) {
   const { isTablet, isWideTablet } = useLayout();
   const [bottom, selected] = routes;
   const { section } = bottom?.params as Routes['Section'];
-  const listStyle = isWideScreen(routes.at(-1)?.name)
-    ? styles.hidden
-    : [styles.list, { width: isWideTablet ? size.listPane : size.narrowListPane }];
+  const isListCovered = isWideScreen(routes.at(-1)?.name);
+  const width = isWideTablet ? size.listPane : size.narrowListPane;
+  const { showSection } = useNavigator();
+  useHardwareBack(selected || section === 'inbox' ? null : () => showSection('inbox'));
 
   return (
     <View style={[styles.shell, { paddingLeft: left, paddingRight: right }]}>
       {isTablet && <Sidebar current={section} />}
       {isTablet && (
-        <View style={listStyle}>
+        <View
+          aria-hidden={isListCovered}
+          collapsable={false}
+          style={[styles.list, { width }, isListCovered && styles.covered]}
+        >
           <SectionList section={section} selected={selected} />
         </View>
       )}
@@ -45,6 +52,7 @@ export function Shell({ routes, children }: Props) {
 const useStyles = makeStyles((palette) => ({
   shell: { flex: 1, flexDirection: 'row', backgroundColor: palette.card },
   list: { borderRightWidth: 1, borderRightColor: palette.border },
-  hidden: { display: 'none' },
+  // A list under `display: none` has no height, so it would lose its place and load more rows.
+  covered: { position: 'absolute', top: 0, bottom: 0, opacity: 0, pointerEvents: 'none' },
   stack: { flex: 1, minWidth: 0, overflow: 'hidden' },
 }));

@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType, type ReactNode } from 'react';
-import { Portal } from 'react-native-paper';
 
+import { OverlayHost } from '@/components/ui/Overlay';
 import { PaneContext, type Pane } from '@/hooks/core/useNavigator';
 import { useLayout } from '@/hooks/core/useTheme';
 import { DeploymentContext, useAskDeployment } from '@/hooks/useDeployment';
@@ -25,7 +25,7 @@ export function WorkspaceNavigator() {
   return (
     <DeploymentContext value={useAskDeployment()}>
       {/* Sheets are drawn here, where they can still reach the session. */}
-      <Portal.Host>
+      <OverlayHost>
         <OfflineFrame>
           <Stack.Navigator
             screenOptions={{ headerShown: false }}
@@ -51,7 +51,7 @@ export function WorkspaceNavigator() {
             ))}
           </Stack.Navigator>
         </OfflineFrame>
-      </Portal.Host>
+      </OverlayHost>
     </DeploymentContext>
   );
 }

@@ -1,6 +1,6 @@
 import { useCallback, useState, type ReactNode } from 'react';
-import { Keyboard, ScrollView } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { Dialog } from 'react-native-paper';
 
 import { radius, space } from '@/constants/theme';
 import { ConfirmContext, type Question } from '@/hooks/core/useConfirm';
@@ -8,7 +8,10 @@ import { makeStyles } from '@/hooks/core/useTheme';
 
 import { Button } from './Button';
 import { Row } from './Layout';
+import { Overlay, OverlayHost } from './Overlay';
 import { Text } from './Text';
+
+const MAX_WIDTH = 420;
 
 type OpenQuestion = Question & { resolve: (agreed: boolean) => void };
 
@@ -16,10 +19,14 @@ type OpenQuestion = Question & { resolve: (agreed: boolean) => void };
 export function ConfirmHost({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const [question, setQuestion] = useState<OpenQuestion | null>(null);
-  const confirm = useCallback((asked: Question) => {
-    Keyboard.dismiss();
-    return new Promise<boolean>((resolve) => setQuestion({ ...asked, resolve }));
-  }, []);
+  const confirm = useCallback(
+    (asked: Question) => new Promise<boolean>((resolve) => setQuestion({ ...asked, resolve })),
+    [],
+  );
+  // On iOS, Paper paints a dialog on an outer layer that takes a width but ignores any maximum.
+  const window = useWindowDimensions();
+  const width = Math.min(window.width - 2 * space.xl, MAX_WIDTH);
+  const maxHeight = window.height * 0.7;
 
   function answer(agreed: boolean) {
     setQuestion(null);
@@ -28,33 +35,35 @@ export function ConfirmHost({ children }: { children: ReactNode }) {
 
   return (
     <ConfirmContext value={confirm}>
-      <Portal.Host>{children}</Portal.Host>
-      {question && (
-        <Portal>
-          <Dialog visible onDismiss={() => answer(false)} style={styles.dialog}>
-            <ScrollView contentContainerStyle={styles.content}>
-              <Text variant="heading" role="heading">
-                {question.title}
-              </Text>
-              {question.message ? <Text color="softText">{question.message}</Text> : null}
-              <Row wrap style={styles.actions}>
-                <Button
-                  kind="secondary"
-                  label={question.cancelLabel ?? 'Cancel'}
-                  onPress={() => answer(false)}
-                  fill
-                />
-                <Button
-                  kind={question.isDestructive ? 'danger' : 'primary'}
-                  label={question.confirmLabel}
-                  onPress={() => answer(true)}
-                  fill
-                />
-              </Row>
-            </ScrollView>
-          </Dialog>
-        </Portal>
-      )}
+      <OverlayHost>
+        {children}
+        {question && (
+          <Overlay>
+            <Dialog visible onDismiss={() => answer(false)} style={[styles.dialog, { width }]}>
+              <ScrollView style={{ maxHeight }} contentContainerStyle={styles.content}>
+                <Text variant="heading" role="heading">
+                  {question.title}
+                </Text>
+                {question.message ? <Text color="softText">{question.message}</Text> : null}
+                <Row wrap style={styles.actions}>
+                  <Button
+                    kind="secondary"
+                    label={question.cancelLabel ?? 'Cancel'}
+                    onPress={() => answer(false)}
+                    fill
+                  />
+                  <Button
+                    kind={question.isDestructive ? 'danger' : 'primary'}
+                    label={question.confirmLabel}
+                    onPress={() => answer(true)}
+                    fill
+                  />
+                </Row>
+              </ScrollView>
+            </Dialog>
+          </Overlay>
+        )}
+      </OverlayHost>
     </ConfirmContext>
   );
 }
@@ -62,8 +71,7 @@ export function ConfirmHost({ children }: { children: ReactNode }) {
 const useStyles = makeStyles((palette) => ({
   dialog: {
     alignSelf: 'center',
-    width: '90%',
-    maxWidth: 420,
+    marginHorizontal: 0,
     borderRadius: radius.sheet,
     backgroundColor: palette.card,
   },

@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
+import { knownZone } from '@/domain/core/knownZone';
 import { dayOf, formatIn, formatTime, HOUR, instantAt, type Instant } from '@/domain/core/time';
 import { useEnvironment } from '@/hooks/core/useEnvironment';
 import { useNow } from '@/hooks/core/useFormat';
@@ -8,6 +9,8 @@ import { useSession } from '@/hooks/core/useSession';
 
 import { Field, FieldButton, type FieldFrameProps } from './Field';
 import { Row } from './Layout';
+
+const LEAST_WIDTH = { date: 185, time: 125 };
 
 interface Props extends FieldFrameProps {
   value: Instant | null;
@@ -28,6 +31,9 @@ export function DateTimeField({ value, onChange, dateOnly, disabled, ...props }:
   const [mode, setMode] = useState<'date' | 'time' | null>(null);
   const current = value ?? nextHour;
   const shared = { disabled, hasError: Boolean(error) };
+  // Without a basis, Yoga gives each half a line of its own, since the text in it can grow.
+  const { fontScale } = useWindowDimensions();
+  const atLeast = (width: number) => ({ flexBasis: width * fontScale, flexGrow: 1, flexShrink: 1 });
 
   function pick(picked: Instant) {
     const [date, time] = mode === 'date' ? [picked, current] : [current, picked];
@@ -38,7 +44,7 @@ export function DateTimeField({ value, onChange, dateOnly, disabled, ...props }:
   return (
     <Field label={label} hint={hint} error={error}>
       <Row wrap>
-        <View style={styles.date}>
+        <View style={atLeast(LEAST_WIDTH.date)}>
           <FieldButton
             {...shared}
             label={dateOnly ? label : `${label} date`}
@@ -49,7 +55,7 @@ export function DateTimeField({ value, onChange, dateOnly, disabled, ...props }:
           />
         </View>
         {!dateOnly && (
-          <View style={styles.time}>
+          <View style={atLeast(LEAST_WIDTH.time)}>
             <FieldButton
               {...shared}
               label={`${label} time`}
@@ -66,7 +72,7 @@ export function DateTimeField({ value, onChange, dateOnly, disabled, ...props }:
           title={label}
           mode={mode}
           value={current}
-          zone={zone}
+          zone={knownZone(zone)}
           onPick={pick}
           onCancel={() => setMode(null)}
         />
@@ -74,8 +80,3 @@ export function DateTimeField({ value, onChange, dateOnly, disabled, ...props }:
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  date: { flexGrow: 3 },
-  time: { flexGrow: 1 },
-});

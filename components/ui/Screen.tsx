@@ -19,7 +19,13 @@ import { Touchable } from './Touchable';
 /** How much room scrolling content leaves at its end for whatever floats over it. */
 export const BottomClearance = createContext<number>(space.lg);
 
-export interface ScreenProps extends HeaderProps {
+/**
+ * How far below the top of the window the screens begin. The keyboard library can measure this,
+ * but it does so at layout, when a screen that is sliding in may not be in the window yet.
+ */
+export const ScreenTop = createContext(0);
+
+interface ScreenProps extends HeaderProps {
   /** Stays under the header: a search field, chips or segments. */
   toolbar?: ReactNode;
   /** Stays at the bottom and above the keyboard: a save button or a composer. */
@@ -34,6 +40,7 @@ export function Screen({ toolbar, footer, create, children, ...header }: ScreenP
   const styles = useStyles();
   const { isTablet } = useLayout();
   const insets = useSafeAreaInsets();
+  const top = useContext(ScreenTop);
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
   const hasPillBar = useContext(PaneContext).place === 'list' && !isTablet && !isTyping;
   const homeBar = isTyping ? 0 : insets.bottom;
@@ -41,7 +48,7 @@ export function Screen({ toolbar, footer, create, children, ...header }: ScreenP
     (footer ? 0 : homeBar) + (hasPillBar ? size.pillBar + size.pillBarInset : 0) + space.lg;
 
   return (
-    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.screen}>
       <Header {...header} />
       {toolbar && (
         <Column gap="xs" style={[styles.column, styles.toolbar]}>

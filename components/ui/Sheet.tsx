@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Animated, Keyboard, ScrollView, useWindowDimensions } from 'react-native';
+import { Animated, ScrollView, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, size, space } from '@/constants/theme';
@@ -9,6 +9,7 @@ import { makeStyles, useLayout } from '@/hooks/core/useTheme';
 
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 const RISE = { from: 48, duration: 180 };
@@ -35,7 +36,6 @@ export function Sheet({ title, onClose, scroll = true, tall, footer, children }:
   const [translateY] = useState(() => new Animated.Value(RISE.from));
 
   useEffect(() => {
-    Keyboard.dismiss();
     const rise = { toValue: 0, duration: RISE.duration, useNativeDriver: true };
     Animated.timing(translateY, rise).start();
   }, [translateY]);
@@ -46,7 +46,7 @@ export function Sheet({ title, onClose, scroll = true, tall, footer, children }:
   const width = Math.min(window.width, size.sheet);
   const paddingBottom = space.lg + (isTablet || keyboardHeight > 0 ? 0 : insets.bottom);
   return (
-    <Portal>
+    <Overlay>
       <Modal
         visible
         onDismiss={onClose}
@@ -77,7 +77,7 @@ export function Sheet({ title, onClose, scroll = true, tall, footer, children }:
           {footer && <Column style={styles.footer}>{footer}</Column>}
         </Animated.View>
       </Modal>
-    </Portal>
+    </Overlay>
   );
 }
 

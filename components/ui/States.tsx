@@ -46,8 +46,8 @@ export function EmptyState({ icon, title, text, action }: EmptyStateProps) {
 export function Spinner() {
   const styles = useStyles();
   return (
-    <View style={styles.state}>
-      <ActivityIndicator aria-label="Loading" size="large" color={usePalette().primary} />
+    <View accessible aria-label="Loading" style={styles.state}>
+      <ActivityIndicator size="large" color={usePalette().primary} />
     </View>
   );
 }

@@ -1,3 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
@@ -44,13 +46,21 @@ function ToastCard({ type, text1, props: { action }, isVisible, hide }: ToastPro
 const drawToast = (toast: ToastProps) => <ToastCard {...toast} />;
 const config = { success: drawToast, error: drawToast };
 
-/** Toasts float clear of the pill bar and of a form's save button. */
+/** Toasts float clear of the pill bar, of a form's save button and of the keyboard. */
 export function ToastHost() {
   const bottomOffset = useSafeAreaInsets().bottom + size.pillBar + 2 * size.pillBarInset;
-  return <Toast config={config} position="bottom" bottomOffset={bottomOffset} />;
+  const styles = useStyles();
+  // The library avoids the keyboard only on iOS, and an Android window no longer shrinks for it.
+  const bottom = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.host, { bottom }]}>
+      <Toast config={config} position="bottom" bottomOffset={bottomOffset} avoidKeyboard={false} />
+    </View>
+  );
 }
 
 const useStyles = makeStyles((palette) => ({
+  host: { pointerEvents: 'box-none' },
   toast: {
     width: '92%',
     maxWidth: 480,

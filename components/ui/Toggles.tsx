@@ -31,7 +31,8 @@ export function SwitchField(props: ToggleProps & { hint?: string | null; error?:
         ) : null}
       </Column>
       <Switch
-        aria-label={label}
+        // A native switch, unlike a view, does not read `aria-label`.
+        accessibilityLabel={label}
         color={palette.primary}
         disabled={disabled}
         hitSlop={12}

@@ -1,5 +1,7 @@
 import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import { createContext, useContext, useMemo } from 'react';
+import { Keyboard } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import type { Destination, DetailRoutes, RouteName } from '@/constants/routes';
 import type { Section } from '@/constants/sections';
@@ -23,11 +25,18 @@ export function useNavigator() {
       /** From a list this takes the place of what is open beside it. Elsewhere it goes on top. */
       open(...destination: Destination) {
         const route = routeOf(destination);
-        dispatch(({ routes }) =>
-          isList
-            ? CommonActions.reset({ index: 1, routes: [...routes.slice(0, 1).map(keep), route] })
-            : StackActions.push(route.name, route.params),
-        );
+        Keyboard.dismiss();
+        dispatch(({ routes }) => {
+          if (isList) {
+            const list = routes.slice(0, 1).map(keep);
+            return CommonActions.reset({ index: 1, routes: [...list, route] });
+          }
+          const top = routes.at(-1);
+          const isSecondTap = top?.name === route.name && shallowEqual(top.params, route.params);
+          return isSecondTap
+            ? CommonActions.navigate(route.name, route.params)
+            : StackActions.push(route.name, route.params);
+        });
       },
       replace(...[name, params]: Destination) {
         dispatch(StackActions.replace(name, params));

@@ -24,7 +24,8 @@ let running = null;
 NetInfo.addEventListener.mockImplementation((listener) => {
   connectionListeners.add(listener);
   listener({ isConnected });
-  return () => connectionListeners.delete(listener);
+  // It outlives the unmount, so that `closeApp` can still reach the store.
+  return () => {};
 });
 
 const tellListeners = (state) => connectionListeners.forEach((listener) => listener(state));
@@ -35,6 +36,7 @@ async function closeApp() {
   running = null;
   // A real app's outbox stops with its process. This one stops when it sees no connection.
   tellListeners({ isConnected: false });
+  connectionListeners.clear();
   unmount();
   await closeDatabase(backend.db);
 }

@@ -54,6 +54,7 @@ export async function signInElsewhere(name, { workspaceId = null, email = newEma
     email,
     uid,
     workspaceId,
+    backend,
     call: (callable, input = {}) =>
       callServer(backend, { name: callable, workspaceId: person.workspaceId, input }),
     /** Makes a draft or, given its id and revision, saves over one. */

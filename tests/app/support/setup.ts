@@ -35,3 +35,8 @@ configure({ asyncUtilTimeout: 30_000 });
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// Node reuses a connection that an emulator closed while Jest was busy compiling, and fails.
+const nodeFetch = globalThis.fetch;
+globalThis.fetch = (url, request) =>
+  nodeFetch(url, { ...request, headers: { ...request?.headers, connection: 'close' } });
