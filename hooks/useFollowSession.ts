@@ -4,6 +4,7 @@ import { selectStage } from '@/store/session';
 import {
   followAccount,
   followConnection,
+  followForeground,
   followUser,
   followWorkspace,
 } from '@/store/sessionThunks';
@@ -20,6 +21,7 @@ export function useFollowSession() {
   const workspaceId = account?.workspaceId;
 
   useEffect(() => dispatch(followConnection()), [dispatch]);
+  useEffect(() => dispatch(followForeground()), [dispatch]);
   useEffect(() => dispatch(followUser()), [dispatch]);
   useEffect(() => (uid ? dispatch(followAccount(uid)) : undefined), [dispatch, uid]);
   useEffect(

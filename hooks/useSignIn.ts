@@ -10,7 +10,7 @@ import { useAction } from './core/useAction';
 import { useConfirm } from './core/useConfirm';
 import { useAppDispatch, useAppSelector } from './core/useStore';
 
-export const SIGN_IN_TIMEOUT = 15 * SECOND;
+const SIGN_IN_TIMEOUT = 15 * SECOND;
 
 type Problem = 'refused' | 'timedOut';
 

@@ -3,6 +3,7 @@ import { rememberEnhancer, rememberReducer } from 'redux-remember';
 
 import { createOutboxSender } from './outboxSender';
 import { rootReducer, type RootState } from './reducer';
+import { guardStorage } from './storage';
 import type { Environment } from './thunk';
 
 /** Each has a storage key of its own, so trimming the saved copy can never touch the outbox. */
@@ -20,7 +21,7 @@ export function createStore(environment: Environment) {
       }).concat(createOutboxSender(environment)),
     enhancers: (defaults) =>
       defaults().concat(
-        rememberEnhancer(environment.storage, KEPT_ON_DEVICE, { prefix: 'tendril.' }),
+        rememberEnhancer(guardStorage(environment.storage), KEPT_ON_DEVICE, { prefix: 'tendril.' }),
       ),
   });
 }

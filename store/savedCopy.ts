@@ -1,9 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { userChanged, workspaceLeft } from './session';
+import type { CollectionName } from '@/domain/collections';
 
-/** In characters. Android cannot read back an AsyncStorage value of more than about 2 MB. */
-export const MAX_SAVED_LENGTH = 600_000;
+import { userChanged, workspaceLeft } from './session';
+import { MAX_STORED_LENGTH } from './storage';
+
+// The rest is for what JSON puts around the entries.
+const MAX_SAVED_LENGTH = MAX_STORED_LENGTH - 50_000;
 const MAX_ENTRY_LENGTH = MAX_SAVED_LENGTH / 2;
 const MAX_ENTRIES = 400;
 
@@ -11,6 +14,14 @@ interface Entry {
   key: string;
   value: unknown;
   length: number;
+}
+
+export function documentKey(collection: CollectionName, id: string): string {
+  return `document ${collection} ${id}`;
+}
+
+export function listKeyPrefix(collection: CollectionName): string {
+  return `list ${collection} `;
 }
 
 /** The last answer to each list and document, newest first, for slow and offline moments. */
@@ -36,15 +47,17 @@ export const savedCopySlice = createSlice({
   selectors: {
     selectSaved: (entries, key: string | null) => entries.find((entry) => entry.key === key)?.value,
 
-    /** A document that was never opened by itself may still be a row of a saved list. */
-    selectSavedRow(entries, listKeyPrefix: string, id: string) {
-      return entries
-        .filter(({ key }) => key.startsWith(listKeyPrefix))
-        .flatMap(({ value }) => value as { id: string }[])
-        .find((row) => row.id === id);
+    /** A document as it was last seen, whether by itself or as a row of a list. */
+    selectSavedDocument(entries, collection: CollectionName, id: string) {
+      for (const { key, value } of entries) {
+        if (key === documentKey(collection, id)) return value;
+        const rows = key.startsWith(listKeyPrefix(collection)) ? (value as { id: string }[]) : [];
+        const row = rows.find((each) => each.id === id);
+        if (row) return row;
+      }
     },
   },
 });
 
 export const { answerSaved } = savedCopySlice.actions;
-export const { selectSaved, selectSavedRow } = savedCopySlice.selectors;
+export const { selectSaved, selectSavedDocument } = savedCopySlice.selectors;

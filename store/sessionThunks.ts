@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import type { Unwatch } from '@/services/documents';
 import { isDenied } from '@/services/errors';
@@ -25,13 +26,30 @@ import type { Thunk } from './thunk';
 
 export const followConnection =
   (): Thunk<Unwatch> =>
-  (dispatch, getState, { backend }) =>
-    NetInfo.addEventListener(({ isConnected }) => {
+  (dispatch, getState, { backend }) => {
+    // Only `isConnected` is used, so NetInfo need not ping a server of Google's every minute.
+    NetInfo.configure({ reachabilityShouldRun: () => false });
+    return NetInfo.addEventListener(({ isConnected }) => {
       const isOnline = isConnected !== false;
       if (isOnline === getState().launch.isOnline) return;
       dispatch(connectionChanged(isOnline));
       if (isOnline) reconnect(backend).catch(showError);
     });
+  };
+
+/** A suspended app hears of no change of network, and its connection to Firestore dies unseen. */
+export const followForeground =
+  (): Thunk<Unwatch> =>
+  (_dispatch, _getState, { backend }) => {
+    let wasAway = false;
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'background') wasAway = true;
+      if (state !== 'active' || !wasAway) return;
+      wasAway = false;
+      Promise.all([NetInfo.refresh(), reconnect(backend)]).catch(showError);
+    });
+    return () => subscription.remove();
+  };
 
 /** If a sign-in merely expires, unsent work waits for the same person to come back. */
 export const followUser =

@@ -3,9 +3,8 @@ import { useMemo } from 'react';
 import type { CollectionName, Collections } from '@/domain/collections';
 import { watchDocument } from '@/services/documents';
 import { withEdits } from '@/store/hopefulEdits';
-import { selectSavedRow } from '@/store/savedCopy';
+import { documentKey, selectSavedDocument } from '@/store/savedCopy';
 
-import { listKeyPrefix } from './useList';
 import { useLive, type Loadable } from './useLive';
 import { useConnection } from './useSession';
 import { useAppSelector } from './useStore';
@@ -19,14 +18,11 @@ export function useDocument<Name extends CollectionName>(
   const connection = useConnection();
   const edits = useAppSelector((state) => state.hopefulEdits);
   const { value, error, retry } = useLive<Data | null>({
-    key: id ? `document ${collection} ${id}` : null,
+    key: id ? documentKey(collection, id) : null,
     watch: (watcher) => watchDocument(connection, collection, id ?? '', watcher),
+    recall: (state) => selectSavedDocument(state, collection, id ?? ''),
   });
-  const known = useAppSelector((state) => {
-    if (!id) return null;
-    if (value !== undefined) return value;
-    return selectSavedRow(state, listKeyPrefix(collection), id) as Data | undefined;
-  });
+  const known = id ? value : null;
   const edited = useMemo(
     () => known && withEdits(known, collection, edits),
     [known, collection, edits],

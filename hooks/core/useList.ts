@@ -4,6 +4,7 @@ import type { CollectionName, Collections } from '@/domain/collections';
 import { PAGE_SIZE, type ListQuery } from '@/domain/core/listQuery';
 import { countList, watchList } from '@/services/documents';
 import { withEdits } from '@/store/hopefulEdits';
+import { listKeyPrefix } from '@/store/savedCopy';
 
 import { once, useLive, type Loadable } from './useLive';
 import { useConnection } from './useSession';
@@ -15,10 +16,6 @@ const MAX_COUNTED = 1_000_000;
 export interface PagedRows<Row> extends Loadable<Row[]> {
   hasMore: boolean;
   loadMore: () => void;
-}
-
-export function listKeyPrefix(collection: CollectionName): string {
-  return `list ${collection} `;
 }
 
 /** A live, paged list with its saved copy. The query may be a new object at every render. */

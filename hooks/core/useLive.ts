@@ -2,6 +2,7 @@ import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react
 
 import type { Unwatch, Watcher } from '@/services/documents';
 import { describeError } from '@/services/errors';
+import type { RootState } from '@/store/reducer';
 import { answerSaved, selectSaved } from '@/store/savedCopy';
 
 import { useAppDispatch, useAppSelector, useIsOnline } from './useStore';
@@ -21,17 +22,28 @@ export interface Source<Value> {
   version?: unknown;
   /** The part of an answer that is worth saving. */
   trim?: (value: Value) => Value;
+  /** Finds the saved answer, if it may be under another key too. */
+  recall?: (state: RootState) => unknown;
 }
 
 /** The server's latest answer, and until it comes, the one that was saved last time. */
-export function useLive<Value>({ key, watch, version, trim }: Source<Value>): Loadable<Value> {
+export function useLive<Value>({
+  key,
+  watch,
+  version,
+  trim,
+  recall,
+}: Source<Value>): Loadable<Value> {
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
   const [answer, setAnswer] = useState<{ key: string; value: Value } | null>(null);
   const [failure, setFailure] = useState<{ key: string; error: string } | null>(null);
   const [attempt, setAttempt] = useState(0);
   const live = answer?.key === key ? answer.value : undefined;
-  const saved = useAppSelector((state) => (live === undefined ? selectSaved(state, key) : null));
+  const saved = useAppSelector((state) => {
+    if (!key || live !== undefined) return undefined;
+    return recall ? recall(state) : selectSaved(state, key);
+  });
 
   // Not `useEffectEvent`, which React 19.2 never renews inside a memo component.
   const latest = useRef({ watch, trim });
