@@ -14,7 +14,7 @@ export function useCopyFunnel(funnel: Funnel) {
   const [ids] = useState(() => ({ pageId: newId(), sequenceId: newId() }));
   return useAction(async () => {
     await call('copyFunnel', { funnelId: funnel.id, ...ids });
-    showDone('The page and its sequence are yours. Publish the one and activate the other.');
+    showDone('Both drafts are yours. Publish the page, then activate its sequence.');
     showSection('pages', ['PageDetail', { pageId: ids.pageId }]);
   });
 }

@@ -44,11 +44,13 @@ export function useTemplateForm(template: CopyTemplate | null, newKind: CopyKind
   const navigator = useNavigator();
   const [id] = useState(() => template?.id ?? newId());
   const { kind = newKind, name = '', subject = '', body = '' } = template ?? {};
-  return useSchemaForm(templateSchema, { kind, name, subject, body }, async (fields) => {
+  const initial = { kind, name, subject, body };
+  async function submit(fields: typeof initial) {
     await save({ id, ...fields });
     if (template) navigator.back();
     else navigator.replace('TemplateDetail', { templateId: id });
-  });
+  }
+  return useSchemaForm(templateSchema, initial, submit, { followsInitial: true });
 }
 
 export function useTemplateActions(template: CopyTemplate) {

@@ -13,7 +13,7 @@ export function saveTemplate(
     id,
     kind,
     name,
-    subject: kind === 'email' ? subject : '',
+    subject,
     body,
     ownerId: connection.uid,
     updatedAt: Date.now(),

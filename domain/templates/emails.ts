@@ -31,6 +31,12 @@ export const EMAILS = {
     'Have you had a chance to look at the quote? If anything is unclear, or the scope is not quite right, tell us. Most things can be adjusted.',
     "If you're happy with it, reply with a yes and we'll find a start date.",
   ),
+  guide: email(
+    'After a guide',
+    'Getting the most from your guide',
+    "Thanks for picking up our guide. If you're short of time, start with the checklist: it shows where you stand and what to do next.",
+    "Closed the page before you saved your copy? Reply, and we'll send you the link. The same goes for any question that the guide leaves open.",
+  ),
   howWeWork: email(
     'How we work',
     'What working with us is like',
@@ -78,7 +84,7 @@ export const EMAILS = {
   winBack: email(
     'Win back a customer',
     "It's been a while",
-    "It's been some time since we last saw you, and we wondered how you're getting on.",
+    "It's been some time since we last saw you, and we wondered how you're doing.",
     "If there is anything that we can help with, reply and we'll fit you in. And if we could have done better last time, we'd really like to hear that too.",
   ),
   thanksForComing: email(

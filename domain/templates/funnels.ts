@@ -75,7 +75,7 @@ export const FUNNELS: Funnel[] = [
       'Guide follow-up',
       [{ kind: 'bookedCall' }],
       [
-        [0, EMAILS.welcome],
+        [0, EMAILS.guide],
         [3, EMAILS.threeQuestions],
         [4, EMAILS.howWeWork],
       ],

@@ -18,7 +18,10 @@ const wordsUpTo = (maxLength: number) =>
 export const templateSchema = object({
   kind: choiceField(COPY_KINDS),
   name: lineField(MAX_TITLE_LENGTH).required('Name the template'),
-  subject: lineField(MAX_SUBJECT_LENGTH).test(hasKnownFields),
+  // The form hides the subject of any other kind, so what was typed there must not stop a save.
+  subject: lineField(MAX_SUBJECT_LENGTH)
+    .test(hasKnownFields)
+    .when('kind', ([kind], field) => (kind === 'email' ? field : field.transform(() => ''))),
   body: wordsUpTo(MAX_BODY_LENGTH.email).when('kind', ([kind], field) =>
     kind === 'sms' ? wordsUpTo(MAX_BODY_LENGTH.sms) : field,
   ),

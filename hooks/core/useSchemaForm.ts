@@ -41,6 +41,22 @@ export interface Form<Values extends FieldValues> extends FormControls {
   field: <Name extends Path<Values>>(name: Name) => FieldProps<PathValue<Values, Name>>;
 }
 
+interface Options {
+  /**
+   * For editing a record, which may first come from the saved copy: untouched fields follow
+   * `initial` as it changes. It must then hold no new id or time at each render.
+   */
+  followsInitial?: boolean;
+}
+
+const KEEP_TYPING = {
+  keepDirtyValues: true,
+  keepDirty: true,
+  keepErrors: true,
+  keepIsSubmitted: true,
+  keepSubmitCount: true,
+};
+
 // The ready-made yup resolver would put a second copy of react-hook-form in the bundle.
 function resolverOf<Schema extends AnyObjectSchema>(schema: Schema): Resolver<InferType<Schema>> {
   return (typed, context) => {
@@ -65,12 +81,15 @@ export function useSchemaForm<Schema extends AnyObjectSchema>(
   schema: Schema,
   initial: InferType<Schema>,
   onSubmit: (values: InferType<Schema>) => Promise<unknown>,
+  { followsInitial }: Options = {},
 ): Form<InferType<Schema>> {
   type Values = InferType<Schema>;
   const country = useContext(SessionContext)?.workspace.country;
   const saving = useRef(false);
   const form = useForm<Values>({
     defaultValues: initial as DefaultValues<Values>,
+    values: followsInitial ? initial : undefined,
+    resetOptions: KEEP_TYPING,
     resolver: resolverOf(schema),
     context: { country },
   });

@@ -5,11 +5,11 @@ import { TemplateListScreen } from '@/app/templates/TemplateListScreen';
 
 import type { NavigationArea } from '../area';
 
-export const templatesNavigation: NavigationArea = {
+export const templatesNavigation = {
   lists: { templates: TemplateListScreen },
   screens: {
     TemplateDetail: { component: TemplateDetailScreen },
     TemplateForm: { component: TemplateFormScreen },
     FunnelDetail: { component: FunnelDetailScreen },
   },
-};
+} satisfies NavigationArea;

@@ -1,4 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { expectText, openApp, openSection, tap, typeInto } from './support/app';
 import { createBusiness } from './support/business';
@@ -43,6 +43,18 @@ test('"Use" copies an email into your own templates, where it can be edited', as
       { name: 'Nudge', ownerId: business.owner.uid },
     ]),
   );
+});
+
+test('an open form follows a change made elsewhere, except in the fields that were typed in', async () => {
+  const business = await copyAnEmail();
+  const [{ id }] = await business.list('templates');
+  await tap('Edit');
+  await typeInto('Template name', 'Nudge');
+
+  await business.put('templates', id, { name: 'Renamed', subject: 'Still thinking?' });
+
+  expect(await screen.findByDisplayValue('Still thinking?')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Nudge')).toBeOnTheScreen();
 });
 
 test('a deleted template comes back with Undo', async () => {
