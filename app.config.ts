@@ -29,8 +29,12 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
-    // Lets a call go on while the screen is locked.
-    infoPlist: { UIBackgroundModes: ['audio'] },
+    infoPlist: {
+      // Lets a call go on while the screen is locked.
+      UIBackgroundModes: ['audio'],
+      // HTTPS only, except for a development build's own computer.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APP_ID,
@@ -41,7 +45,12 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: BRAND_GREEN,
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // Libraries add these for features that we do not use. docs/devices.md explains the rest.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.BLUETOOTH',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   plugins: [
     ...googlePlugins,
@@ -67,7 +76,8 @@ const config: ExpoConfig = {
       '@config-plugins/react-native-webrtc',
       { cameraPermission: REASONS.camera, microphonePermission: REASONS.microphone },
     ],
-    'expo-localization',
+    // The app is in English, so it must not be mirrored on a device set to Arabic or Hebrew.
+    ['expo-localization', { supportsRTL: false }],
     'expo-web-browser',
   ],
 };
