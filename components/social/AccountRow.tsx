@@ -14,8 +14,8 @@ export function AccountRow({ account }: { account: SocialAccount }) {
   const isStale = status === 'connected' && problem !== null;
   return (
     <ListCard
-      title={name}
-      subtitle={NETWORK_LABELS[id] + audience}
+      title={NETWORK_LABELS[id] + audience}
+      subtitle={name}
       leading={<IconTile name={icon} tone={tone} />}
       status={status === 'reconnect' ? RECONNECT_PILL : null}
       details={[isStale && { icon: 'alert-circle-outline', text: problem, color: 'amber' }]}

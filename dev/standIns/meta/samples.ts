@@ -15,8 +15,8 @@ export const SAMPLE_POSTS: Record<'facebook' | 'instagram', SamplePost[]> = {
   ],
   instagram: [
     [6, 'Frost on the grasses this morning ❄️ #wintergarden #brooklyn', 212, 14, 0],
-    [98, 'Forty square feet, three seasons of colour. #balconygarden', 486, 37, 0],
-    [223, 'Our five favourite natives for a shady corner. #nativeplants', 341, 28, 0],
+    [98, 'Forty square feet, three seasons of color. #balconygarden', 486, 37, 0],
+    [223, 'Our five favorite natives for a shady corner. #nativeplants', 341, 28, 0],
     [412, 'Sketch to rooftop in eleven weeks. #gardendesign', 1093, 61, 0],
   ],
 };
