@@ -8,7 +8,7 @@ import { WalkInScreen } from '@/app/events/WalkInScreen';
 
 import type { NavigationArea } from '../area';
 
-export const eventsNavigation: NavigationArea = {
+export const eventsNavigation = {
   lists: { events: EventListScreen },
   screens: {
     EventDetail: { component: EventDetailScreen },
@@ -18,4 +18,4 @@ export const eventsNavigation: NavigationArea = {
     WalkIn: { component: WalkInScreen },
     MessageGuests: { component: MessageGuestsScreen },
   },
-};
+} satisfies NavigationArea;
