@@ -2,6 +2,8 @@ import { format } from 'date-fns/format';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
+import { knownZone } from './knownZone';
+
 /** Milliseconds since 1970. Every time is stored this way and shown in a named zone. */
 export type Instant = number;
 
@@ -15,7 +17,7 @@ export const DAY = 24 * HOUR;
 
 /** Formats with a date-fns pattern that names no zone. Prefer the named formats below. */
 export function formatIn(instant: Instant, zone: string, pattern: string): string {
-  return format(toZonedTime(instant, zone), pattern);
+  return format(toZonedTime(instant, knownZone(zone)), pattern);
 }
 
 export function dayOf(instant: Instant, zone: string): Day {
@@ -29,7 +31,7 @@ export function addDays(day: Day, count: number): Day {
 /** The instant at which the clocks in `zone` show `clock` on `day`, or an hour on if they skip it. */
 export function instantAt(day: Day, zone: string, clock = '00:00'): Instant {
   const wanted = `${day}T${clock}`;
-  const instant = fromZonedTime(`${wanted}:00`, zone).getTime();
+  const instant = fromZonedTime(`${wanted}:00`, knownZone(zone)).getTime();
   const isSkipped =
     !Number.isNaN(instant) && formatIn(instant, zone, "yyyy-MM-dd'T'HH:mm") < wanted;
   return isSkipped ? instant + HOUR : instant;
