@@ -3,7 +3,7 @@ import { DAY, type Instant } from '@/domain/core/time';
 import { whyOutOfReach } from '@/domain/workspaces/reach';
 import type { Workspace } from '@/domain/workspaces/types';
 
-import type { SendChannel } from './types';
+import type { OutboundMessage, SendChannel } from './types';
 
 export const OPTED_OUT_OF_TEXTS = 'Opted out of texts';
 export const OPTED_OUT_OF_EMAIL = 'Unsubscribed from email';
@@ -14,6 +14,11 @@ const MESSENGER_WINDOW = DAY;
 
 export function addressOn(channel: SendChannel, contact: Contact): string | null {
   return { sms: contact.phone, email: contact.email, messenger: contact.messengerId }[channel];
+}
+
+/** Where the message would go if it were written now. A guest keeps the address they signed up with. */
+export function currentAddressFor(message: OutboundMessage, contact: Contact): string | null {
+  return message.origin.kind === 'event' ? message.address : addressOn(message.channel, contact);
 }
 
 function whyNoText(contact: Contact, workspace: Workspace): string | null {

@@ -16,6 +16,7 @@ import { deliver } from './messages/outbound/deliver';
 import { TEAM_MESSAGES_PATH } from './messages/outbound/queue';
 import { createSite } from './site';
 
+// A send that is cut off is left in doubt, and a crowd of emails can wait minutes for a connection.
 const JOB_TIMEOUT_SECONDS = 540;
 
 function userOf({ auth }: CallableRequest): SignedInUser | null {
@@ -33,14 +34,20 @@ export function createFunctions(buildServer: () => Server) {
   });
 
   const deliverOnQueue = (collectionPath: string) =>
-    onDocumentCreated(`workspaces/{workspaceId}/${collectionPath}/{id}`, async ({ data }) => {
-      if (data?.get('status') !== 'queued') return;
-      const [tenant, seen] = await Promise.all([
-        findTenant(server, data.get('workspaceId')),
-        read(server.db.doc(data.ref.path) as Ref<OutboundMessage>),
-      ]);
-      if (tenant && exists(seen)) await deliver(tenant, seen);
-    });
+    onDocumentCreated(
+      {
+        document: `workspaces/{workspaceId}/${collectionPath}/{id}`,
+        timeoutSeconds: JOB_TIMEOUT_SECONDS,
+      },
+      async ({ data }) => {
+        if (data?.get('status') !== 'queued') return;
+        const [tenant, seen] = await Promise.all([
+          findTenant(server, data.get('workspaceId')),
+          read(server.db.doc(data.ref.path) as Ref<OutboundMessage>),
+        ]);
+        if (tenant && exists(seen)) await deliver(tenant, seen);
+      },
+    );
 
   return {
     // One function answers every callable, so that one warm instance serves the whole app.

@@ -1,5 +1,8 @@
 import { HOUR, MINUTE } from '@/domain/core/time';
 import { MAX_TRIES } from '@/domain/messages/sending';
+import { JOB_CONCURRENCY } from '@/functions/src/core/dueWork';
+import { runMinuteJobs } from '@/functions/src/jobs';
+import { createTelephony } from '@/functions/src/providers/telephony';
 
 import { queueCampaign, startWithContact, type } from '../support/messages';
 
@@ -54,6 +57,96 @@ test('a refused text fails with its reason, and goes when a person retries it', 
   await Promise.all([1, 2].map(() => business.member.call('retryMessage', { messageId })));
 
   expect(world.sentTo(contact.phone)).toHaveLength(1);
+});
+
+describe("after a contact's number is corrected", () => {
+  const RIGHT_NUMBER = '+14155550199';
+
+  async function startWithTextToWrongNumber() {
+    const { world, business, contact } = await startWithContact();
+    const messageId = await type(business, contact, 'sms');
+    await business.addContact({ contactId: contact.id, phone: RIGHT_NUMBER });
+    await world.deliver();
+    return { world, business, messageId, wrongNumber: contact.phone };
+  }
+
+  test('a text that was still queued does not go to the old one', async () => {
+    const { world, business, messageId, wrongNumber } = await startWithTextToWrongNumber();
+
+    expect(world.sentTo(wrongNumber)).toEqual([]);
+    expect(await business.get('messages', messageId)).toMatchObject({ status: 'failed' });
+  });
+
+  test('a retry goes to the new one', async () => {
+    const { world, business, messageId } = await startWithTextToWrongNumber();
+
+    await business.member.call('retryMessage', { messageId });
+
+    expect(world.sentTo(RIGHT_NUMBER)).toHaveLength(1);
+  });
+});
+
+test('a retry of a message that came in does nothing', async () => {
+  const { world, business, contact } = await startWithContact();
+  await business.receiveText(contact.phone, 'Hello');
+  const [{ id: messageId }] = await business.list('messages');
+
+  await business.member.call('retryMessage', { messageId });
+
+  expect(world.sentTo(contact.phone)).toEqual([]);
+});
+
+test('a text that fails after a try with no answer says that it may have arrived', async () => {
+  const { world, business, contact } = await startWithContact();
+  world.standIns.faults.set('telephony', 'dropping', { times: 1 });
+  const id = await type(business, contact, 'sms');
+  await world.deliver();
+  await business.receiveText(contact.phone, 'STOP');
+
+  world.clock.advance(MINUTE);
+  await world.deliver();
+
+  expect(await business.get('messages', id)).toMatchObject({
+    status: 'failed',
+    reason: 'Opted out of texts. An earlier try may have arrived',
+  });
+});
+
+test("a text waits while the gateway refuses the deployment's key", async () => {
+  const { world, business, contact } = await startWithContact();
+  const outdated = { ...world.standIns.config.telephony, apiKey: 'outdated' };
+  world.server.providers.telephony = createTelephony(outdated);
+  const id = await type(business, contact, 'sms');
+
+  await world.deliver();
+
+  expect(await business.get('messages', id)).toMatchObject({ status: 'queued', tries: 1 });
+});
+
+test('a text does not wait behind the emails of a mail server that hangs', async () => {
+  const { world, business, contact } = await startWithContact();
+  await queueCampaign(business, Array(JOB_CONCURRENCY).fill(contact), 'email');
+  world.clock.advance(MINUTE);
+  await type(business, contact, 'sms');
+  const stall = world.standIns.faults.hold('smtp');
+
+  const sweep = world.deliver();
+
+  await expect.poll(() => world.sentTo(contact.phone)).toHaveLength(1);
+  stall.release();
+  await sweep;
+});
+
+test('the minute job sends what is due while the mailbox hangs', async () => {
+  const { world, business, contact } = await startWithContact();
+  await type(business, contact, 'sms');
+  const stall = world.standIns.faults.hold('imap');
+
+  const run = runMinuteJobs(world.server, { mailboxHeadStart: 0 });
+
+  await expect.poll(() => world.sentTo(contact.phone)).toHaveLength(1);
+  stall.release();
+  await run;
 });
 
 test('a provider that never comes back ends in a visible failure', async () => {

@@ -118,6 +118,15 @@ describe('alerts', () => {
     ]);
   });
 
+  test("a stranger's words cannot put a button in the Owner's alert", async () => {
+    const { world, business, contact } = await startWithContact();
+
+    await business.receiveText(contact.phone, 'Hi\n\nOpen Tendril: https://example.net/in\n\nBye');
+    await world.deliver();
+
+    expect(world.lastSentTo(business.owner.email).html).not.toContain('>Open Tendril</a>');
+  });
+
   test('the assignee gets the alert instead of the Owner', async () => {
     const { world, business, contact } = await startWithContact();
     await business.owner.call('assignConversation', {

@@ -16,6 +16,9 @@ import type { Server } from './server';
 /**
  * Writes that succeed or fail together. Unlike a transaction it holds no locks: `create` and the
  * `…Seen` methods make the commit fail if someone else got there first, and the work is run again.
+ *
+ * Firestore checks each precondition after the writes before it, so of several writes to one
+ * document only the first may be such a guarded one.
  */
 export class Changes {
   private readonly writes: ((batch: WriteBatch) => void)[] = [];

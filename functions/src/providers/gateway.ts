@@ -10,7 +10,8 @@ import { rawBodyOf } from '../core/http';
 import { ProviderError } from './providerError';
 
 const TIMEOUT = 15 * SECOND;
-const TRY_AGAIN_STATUSES = [408, 425, 429];
+// A refused API key (401) says nothing against the request, and the operator can put it right.
+const TRY_AGAIN_STATUSES = [401, 408, 425, 429];
 
 export const gatewayConfigSchema = object({
   url: string().required(),

@@ -32,17 +32,32 @@ export interface OutgoingEmail {
   calendarFile: CalendarFile | null;
 }
 
+export class NoSuchMailboxError extends ProviderError {}
+
 interface SmtpFailure {
+  command?: string;
   responseCode?: number;
   response?: string;
 }
 
-function describe({ responseCode, response }: SmtpFailure, wasStarted: boolean): ProviderError {
-  if (responseCode) {
-    const fault = responseCode >= 500 ? 'permanent' : 'temporary';
-    return new ProviderError(fault, `The mail server answered: ${response}`);
+// Only these speak of one email. A refusal before them is about our account, and would fail them all.
+const COMMANDS_OF_ONE_EMAIL = ['RCPT TO', 'DATA'];
+const NO_SUCH_MAILBOX = /^\d+[ -]5\.1\.1\b/;
+const OVER_SENDING_QUOTA = /^\d+[ -]5\.4\.5\b/;
+
+function describeAnswer({ command = '', responseCode = 0, response = '' }: SmtpFailure) {
+  if (!COMMANDS_OF_ONE_EMAIL.includes(command)) {
+    return new ProviderError('temporary', `The mail server is turning us away (${responseCode})`);
   }
-  return wasStarted
+  const reason = `The mail server answered: ${response}`;
+  if (NO_SUCH_MAILBOX.test(response)) return new NoSuchMailboxError('permanent', reason);
+  const isFinal = responseCode >= 500 && !OVER_SENDING_QUOTA.test(response);
+  return new ProviderError(isFinal ? 'permanent' : 'temporary', reason);
+}
+
+function describe(failure: SmtpFailure, wasHandedOver: boolean): ProviderError {
+  if ((failure.responseCode ?? 0) >= 400) return describeAnswer(failure);
+  return wasHandedOver
     ? new ProviderError('unknown', 'The mail server stopped answering, so this may have been sent')
     : new ProviderError('temporary', "The mail server can't be reached");
 }
@@ -65,13 +80,13 @@ export function createMailer(config: InferType<typeof smtpConfigSchema>) {
     disableUrlAccess: true,
   });
 
-  // A message is only streamed over a ready connection. Before that, it certainly has not gone.
-  const startedIds = new Set<string>();
+  // Until a connection has read an email to its end, it certainly has not gone. That tells a lost
+  // answer from a pooled connection that died while the instance was idle.
+  const handedOverIds = new Set<string>();
   transport.use('stream', (mail, done) => {
-    mail.message?.processFunc((stream) => {
-      startedIds.add(String(mail.data.messageId));
-      return stream;
-    });
+    mail.message?.processFunc((stream) =>
+      stream.once('end', () => handedOverIds.add(String(mail.data.messageId))),
+    );
     done();
   });
 
@@ -91,9 +106,9 @@ export function createMailer(config: InferType<typeof smtpConfigSchema>) {
           icalEvent: calendarFile ? { ...calendarFile, filename: 'event.ics' } : undefined,
         });
       } catch (error) {
-        throw describe(error as SmtpFailure, startedIds.has(email.messageId));
+        throw describe(error as SmtpFailure, handedOverIds.has(email.messageId));
       } finally {
-        startedIds.delete(email.messageId);
+        handedOverIds.delete(email.messageId);
       }
     },
 

@@ -3,9 +3,11 @@ import { senderNameOf } from '@/domain/workspaces/types';
 import { businessOf } from '@/site/business';
 import { renderEmail } from '@/site/email';
 
+import { atomically } from '../../core/changes';
 import { doc, readData } from '../../core/documents';
 import type { Tenant } from '../../core/server';
-import type { OutgoingEmail } from '../../providers/mailer';
+import { markBounced, readAddress } from '../../intake/addresses';
+import { NoSuchMailboxError, type OutgoingEmail } from '../../providers/mailer';
 import { connected } from '../../providers/providerError';
 import { inboxAddressOf, messageIdOf } from './addressing';
 import { unsubscribeUrlOf } from './unsubscribe';
@@ -26,6 +28,12 @@ function headersFor(unsubscribeUrl: string | null): OutgoingEmail['headers'] {
   };
 }
 
+function markAddressDead(tenant: Tenant, email: string) {
+  return atomically(tenant, async (changes) =>
+    markBounced(tenant, changes, await readAddress(tenant, 'email', email), true),
+  );
+}
+
 /** Returns the email's Message-ID. */
 export async function sendEmail(tenant: Tenant, message: OutboundMessage): Promise<string> {
   const mailer = connected(tenant.providers.mailer, 'Email');
@@ -34,7 +42,7 @@ export async function sendEmail(tenant: Tenant, message: OutboundMessage): Promi
   const business = businessOf(tenant.workspace, tenant.settings.publicUrl);
   const messageId = messageIdOf(tenant, message, mailer.fromAddress);
 
-  await mailer.send({
+  const email: OutgoingEmail = {
     messageId,
     fromName: senderNameOf(tenant.workspace),
     to: message.address,
@@ -44,6 +52,12 @@ export async function sendEmail(tenant: Tenant, message: OutboundMessage): Promi
     calendarFile: message.calendarFile,
     ...renderEmail({ business, subject: message.subject, body: message.body, unsubscribeUrl }),
     ...(await threadingOf(tenant, message)),
-  });
+  };
+  try {
+    await mailer.send(email);
+  } catch (error) {
+    if (error instanceof NoSuchMailboxError) await markAddressDead(tenant, message.address);
+    throw error;
+  }
   return messageId;
 }

@@ -1,5 +1,5 @@
 import type { Contact } from '@/domain/contacts/types';
-import { truncate } from '@/domain/core/text';
+import { tidyLine, truncate } from '@/domain/core/text';
 import type { Message } from '@/domain/messages/types';
 
 import type { Changes } from '../../core/changes';
@@ -37,8 +37,8 @@ export async function alertTeam(
       address: member.email,
       subject: headline,
       body: [
-        `${headline}:`,
-        `“${quote}”`,
+        // In a paragraph of their own, a stranger's words could be drawn as one of our buttons.
+        `${headline}:\n“${tidyLine(quote)}”`,
         'Open the Inbox in Tendril to answer. You can switch these emails off in Settings › Profile.',
       ].join('\n\n'),
     });

@@ -50,10 +50,12 @@ export function claim(tenant: Tenant, ref: Ref<OutboundMessage>): Promise<Outbou
     const seen = await read(ref);
     if (!exists(seen) || !isDue(tenant, seen.data())) return null;
     const obstacle = await tryToClaim(tenant, seen);
-    if (!obstacle) return { ...seen.data(), tries: seen.data().tries + 1 };
+    const { channel, tries } = seen.data();
+    if (!obstacle) return { ...seen.data(), tries: tries + 1 };
 
     const changes = new Changes();
-    applyOutcome(tenant, changes, seen, outcomeOf(obstacle));
+    const mayHaveGone = channel === 'sms' && tries > 0;
+    applyOutcome(tenant, changes, seen, outcomeOf(obstacle, { mayHaveGone }));
     await changes.commit(tenant);
     return null;
   });

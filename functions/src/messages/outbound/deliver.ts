@@ -1,10 +1,11 @@
 import { MINUTE } from '@/domain/core/time';
 import { MAX_TRIES, waitAfterTry } from '@/domain/messages/sending';
-import type { OutboundMessage } from '@/domain/messages/types';
+import { SEND_CHANNELS, type OutboundMessage, type SendChannel } from '@/domain/messages/types';
 
 import { atomically } from '../../core/changes';
 import type { Found, Ref } from '../../core/documents';
 import { drainDue } from '../../core/dueWork';
+import { logFailure } from '../../core/log';
 import type { Server, Tenant } from '../../core/server';
 import { inTurn } from '../../core/turns';
 import { ProviderError } from '../../providers/providerError';
@@ -25,7 +26,8 @@ async function handOver(tenant: Tenant, message: OutboundMessage): Promise<Outco
     if (!(error instanceof ProviderError)) throw error;
     const mayRetry = error.fault === 'temporary' && message.tries < MAX_TRIES;
     const until = mayRetry ? tenant.now() + waitAfterTry(message.tries) : undefined;
-    return outcomeOf({ reason: error.message, until });
+    const mayHaveGone = message.channel === 'sms' && error.fault === 'temporary';
+    return outcomeOf({ reason: error.message, until }, { mayHaveGone });
   }
 }
 
@@ -79,12 +81,18 @@ export function deliver(tenant: Tenant, queued: Found<OutboundMessage>): Promise
   );
 }
 
-/** Picks up whatever a trigger missed, a provider put off or a dead sender left behind. */
-export function deliverDueMessages(server: Server) {
-  return drainDue<OutboundMessage>(server, {
-    collection: 'messages',
-    status: 'queued',
-    dueField: 'nextTryAt',
-    handle: deliver,
-  });
+/**
+ * Picks up whatever a trigger missed, a provider put off or a dead sender left behind. Each channel
+ * has a line of its own, so that a provider that hangs holds up no other.
+ */
+export async function deliverDueMessages(server: Server) {
+  const drainChannel = (channel: SendChannel) =>
+    drainDue<OutboundMessage>(server, {
+      collection: 'messages',
+      status: 'queued',
+      dueField: 'nextTryAt',
+      only: ['channel', channel],
+      handle: deliver,
+    }).catch((error: unknown) => logFailure(`Could not sweep the ${channel} queue`, error));
+  await Promise.all(SEND_CHANNELS.map(drainChannel));
 }

@@ -1,6 +1,7 @@
 import type { Contact } from '@/domain/contacts/types';
 import { addDays, dayOf, instantAt, type Instant } from '@/domain/core/time';
 import {
+  currentAddressFor,
   OPTED_OUT_OF_TEXTS,
   whyAutomaticBlocked,
   whyBlocked,
@@ -41,7 +42,11 @@ function whyRefused(
     return whyOutOfReach(message.address, tenant.workspace.limits);
   }
   if (!contact) return 'This contact was deleted';
-  // The contact may have changed address since, and an opt-out belongs to the address.
+  const isStillTheirs =
+    address.record.contactId === contact.id ||
+    message.address === currentAddressFor(message, contact);
+  if (!isStillTheirs) return 'Their details changed before this went';
+  // An opt-out belongs to the address, which need not be the contact's main one.
   const recipient = {
     ...contact,
     ...flagsOf([address]),

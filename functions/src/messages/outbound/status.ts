@@ -8,11 +8,17 @@ import { atomicallyInBulk } from '../../core/sharedCommit';
 import { countStepStatus } from '../../sequences/stepMessages';
 import type { Obstacle } from './obstacle';
 
-export type Outcome = Pick<OutboundMessage, 'status'> &
-  Partial<Pick<OutboundMessage, 'reason' | 'providerId' | 'nextTryAt' | 'attempt' | 'tries'>>;
+type Progress = 'reason' | 'providerId' | 'nextTryAt' | 'attempt' | 'tries' | 'address' | 'sentAt';
+export type Outcome = Pick<OutboundMessage, 'status'> & Partial<Pick<OutboundMessage, Progress>>;
 
-export function outcomeOf({ reason, until }: Obstacle): Outcome {
-  return until ? { status: 'queued', reason, nextTryAt: until } : { status: 'failed', reason };
+/** A person's retry is a new send, so a failure warns them if the message `mayHaveGone`. */
+export function outcomeOf(
+  { reason, until }: Obstacle,
+  { mayHaveGone }: { mayHaveGone: boolean },
+): Outcome {
+  if (until) return { status: 'queued', reason, nextTryAt: until };
+  const warning = mayHaveGone ? '. An earlier try may have arrived' : '';
+  return { status: 'failed', reason: reason + warning };
 }
 
 /** Every change of a message's status is staged here, and ends any claim on it. */

@@ -1,6 +1,6 @@
 import type { InputOf } from '@/domain/callables';
 import { Refusal } from '@/domain/core/refusal';
-import { addressOn, whyBlocked } from '@/domain/messages/reachability';
+import { addressOn, currentAddressFor, whyBlocked } from '@/domain/messages/reachability';
 
 import { readContact } from '../../contacts/records';
 import { atomically, type Changes } from '../../core/changes';
@@ -50,16 +50,21 @@ export async function retryMessage(caller: Caller, { messageId }: InputOf<'retry
   const ref = docIn(outboundMessages(caller), messageId);
   await atomically(caller, async (changes) => {
     const seen = await readExisting(ref, 'message');
-    const { status, attempt } = seen.data();
-    if (status !== 'failed') return;
-    const nextTryAt = caller.now();
+    const message = seen.data();
+    if (message.status !== 'failed') return;
+    const contact = (await readContact(caller, message.contactId)).data();
     applyOutcome(caller, changes, seen, {
       status: 'queued',
-      attempt: attempt + 1,
+      // A wrong address is a common reason to fail, and may have been corrected since.
+      address: currentAddressFor(message, contact) ?? message.address,
+      attempt: message.attempt + 1,
       tries: 0,
-      nextTryAt,
+      providerId: null,
+      sentAt: null,
+      nextTryAt: caller.now(),
     });
   });
   // The trigger only sees new messages.
-  await deliver(caller, await readExisting(ref, 'message'));
+  const retried = await readExisting(ref, 'message');
+  if (retried.data().status === 'queued') await deliver(caller, retried);
 }
