@@ -1,5 +1,5 @@
 import { anyoneOnDutyQuery, callsQuery, type CallView } from '@/domain/calls/queries';
-import type { Call } from '@/domain/calls/types';
+import type { CallFacts } from '@/domain/calls/types';
 import { formatPhone } from '@/domain/core/phone';
 
 import { useDocument } from './core/useDocument';
@@ -32,7 +32,10 @@ export function useBusinessLine(): { number: string | null; gap: SetupGap | null
 }
 
 /** Who on the team made the call or answered it, in words. */
-export function useWhoHandled({ placedByMemberId, answeredByMemberId }: Call): string | undefined {
+export function useWhoHandled({
+  placedByMemberId,
+  answeredByMemberId,
+}: CallFacts): string | undefined {
   const name = useMemberName(placedByMemberId ?? answeredByMemberId);
   return name && `${placedByMemberId ? 'Made' : 'Answered'} by ${name}`;
 }

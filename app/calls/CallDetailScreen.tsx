@@ -1,4 +1,4 @@
-import { CallCard } from '@/components/calls/CallEntry';
+import { CallCard } from '@/components/calls/CallCard';
 import { CallerCard } from '@/components/calls/CallerCard';
 import { LinkRow, LoadedScreen, Screen, ScrollBody } from '@/components/ui';
 import type { ScreenProps } from '@/constants/routes';

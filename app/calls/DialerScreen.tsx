@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { CallCard } from '@/components/calls/CallEntry';
+import { CallCard } from '@/components/calls/CallCard';
 import { CallSetupBanner } from '@/components/calls/CallSetupBanner';
 import { DialButtons } from '@/components/calls/DialButtons';
 import { DialPad } from '@/components/calls/DialPad';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Column, IconButton, Row, Text } from '@/components/ui';
 import { radius } from '@/constants/theme';
-import type { Call } from '@/domain/calls/types';
+import type { CallFacts } from '@/domain/calls/types';
 import { formatElapsed } from '@/domain/calls/wording';
 import { useIsOnline } from '@/hooks/core/useStore';
 import { makeStyles } from '@/hooks/core/useTheme';
@@ -29,7 +29,7 @@ function Sound({ link, ref, ...reports }: SoundProps) {
   return <VideoView player={player} nativeControls={false} style={styles.noPicture} />;
 }
 
-function Player({ call }: { call: Call }) {
+function Player({ call }: { call: CallFacts }) {
   const styles = useStyles();
   const isOnline = useIsOnline();
   const sound = useRef<VideoPlayer>(null);
@@ -71,7 +71,7 @@ function Player({ call }: { call: Call }) {
 }
 
 /** A voicemail's player, with its transcript under it. */
-export function Voicemail({ call }: { call: Call }) {
+export function Voicemail({ call }: { call: CallFacts }) {
   const { transcript } = call;
   const whyNone = transcript === null ? 'No transcript yet' : 'No words could be made out';
   return (

@@ -1,6 +1,6 @@
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/theme';
-import type { Call } from '@/domain/calls/types';
+import type { CallFacts } from '@/domain/calls/types';
 import { kindOfCall, type CallKind } from '@/domain/calls/wording';
 
 const LOOKS: Record<CallKind, { label: string; tone: Tone; icon: IconName }> = {
@@ -13,6 +13,6 @@ const LOOKS: Record<CallKind, { label: string; tone: Tone; icon: IconName }> = {
   failed: { label: 'Failed', tone: 'red', icon: 'alert-circle-outline' },
 };
 
-export function lookOfCall(call: Call) {
+export function lookOfCall(call: CallFacts) {
   return LOOKS[kindOfCall(call)];
 }

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { CallEntry } from '@/components/calls/CallEntry';
+import { CallCard } from '@/components/calls/CallCard';
 import { Card, Column, IconTile, Row, Text } from '@/components/ui';
 import { CHANNEL_ICONS, type IconName } from '@/constants/icons';
 import type { Destination } from '@/constants/routes';
@@ -112,7 +112,7 @@ function EntryCard({ summary, time }: { summary: Summary; time: string }) {
 
 function Entry({ entry, time }: { entry: TimelineEntry; time: string }) {
   if ('kind' in entry) return <EntryCard summary={summarizeActivity(entry)} time={time} />;
-  if (entry.channel === 'call') return <CallEntry callId={entry.callId} />;
+  if (entry.channel === 'call') return <CallCard call={entry.call} showsDay={false} />;
   return <EntryCard summary={summarizeMessage(entry)} time={time} />;
 }
 

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { CallEntry } from '@/components/calls/CallEntry';
+import { CallCard } from '@/components/calls/CallCard';
 import { Banner, Button, Column, EmptyState, NotLoaded, Text } from '@/components/ui';
 import { size, space } from '@/constants/theme';
 import type { Contact } from '@/domain/contacts/types';
@@ -24,7 +24,7 @@ function timeOf(entry: Entry) {
 
 function ThreadEntry({ entry, contact }: { entry: Entry; contact?: Contact }) {
   if ('queuedAt' in entry) return <UnsentBubble unsent={entry} />;
-  if (entry.channel === 'call') return <CallEntry callId={entry.callId} />;
+  if (entry.channel === 'call') return <CallCard call={entry.call} showsDay={false} />;
   if (entry.direction === 'in') return <InboundBubble message={entry} contact={contact} />;
   return <OutboundBubble message={entry} />;
 }

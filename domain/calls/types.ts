@@ -33,6 +33,9 @@ export interface Call extends CallProgress {
   createdAt: Instant;
 }
 
+/** A call without the fields that a rename or a merge changes, so that a copy of it stays true. */
+export type CallFacts = Omit<Call, 'contactId' | 'contactName'>;
+
 export interface CallCollections {
   calls: Call;
 }

@@ -1,4 +1,4 @@
-import type { Call } from './types';
+import type { Call, CallFacts } from './types';
 
 export const CALL_KIND_LABELS = {
   ringing: 'Ringing',
@@ -12,7 +12,7 @@ export const CALL_KIND_LABELS = {
 
 export type CallKind = keyof typeof CALL_KIND_LABELS;
 
-export function kindOfCall({ direction, status, hasFailed }: Call): CallKind {
+export function kindOfCall({ direction, status, hasFailed }: CallFacts): CallKind {
   if (status === 'answered') return direction === 'in' ? 'incoming' : 'outgoing';
   if (status === 'missed' && direction === 'out') return hasFailed ? 'failed' : 'unanswered';
   return status;

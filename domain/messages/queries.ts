@@ -5,7 +5,7 @@ import type { Channel } from './types';
 /** The navigation shows "9+" past this, so that its badge costs the same in any workspace. */
 export const MAX_UNREAD_SHOWN = 9;
 
-// A row can cost a second read, for the member it names or the call it shows.
+// A row can cost a second read, for the member it names.
 const ROWS_PER_PAGE = 20;
 
 interface InboxFilters {

@@ -1,3 +1,4 @@
+import type { CallFacts } from '@/domain/calls/types';
 import type { Instant } from '@/domain/core/time';
 
 export const SEND_CHANNELS = ['sms', 'email', 'messenger'] as const;
@@ -107,12 +108,12 @@ export interface OutboundMessage extends MessageBase {
   sentAt: Instant | null;
 }
 
-/** A call's place in the thread. The call record holds the rest. */
+/** A call's place in the thread. It holds a copy of the call, so showing it costs no second read. */
 export interface CallMessage extends MessageBase {
   direction: 'in' | 'out';
   channel: 'call';
   status: 'received';
-  callId: string;
+  call: CallFacts;
 }
 
 export type Message = InboundMessage | OutboundMessage | CallMessage;

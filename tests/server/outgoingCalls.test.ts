@@ -62,7 +62,7 @@ describe('a call from the app', () => {
       durationSeconds: 40,
     });
     expect(await business.list('messages')).toMatchObject([
-      { contactId: maya.id, callId: CALL.callId, body: 'Outgoing call' },
+      { contactId: maya.id, call: { id: CALL.callId, status: 'answered' }, body: 'Outgoing call' },
     ]);
   });
 

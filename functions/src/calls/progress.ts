@@ -16,9 +16,10 @@ import { summaryOf } from '../messages/conversations';
 import { addUnread } from '../messages/inbound/receive';
 
 function messageFor(call: Call, contactId: string): CallMessage {
+  const { contactId: _id, contactName: _name, ...facts } = call;
   return {
     id: idFrom('call', call.id),
-    callId: call.id,
+    call: facts,
     contactId,
     direction: call.direction,
     channel: 'call',

@@ -1,15 +1,14 @@
-import { Banner, Card, Column, IconTile, Row, Text } from '@/components/ui';
-import type { Call } from '@/domain/calls/types';
+import { Card, Column, IconTile, Row, Text } from '@/components/ui';
+import type { CallFacts } from '@/domain/calls/types';
 import { CALL_KIND_LABELS, formatLength, kindOfCall } from '@/domain/calls/wording';
 import { useFormat } from '@/hooks/core/useFormat';
-import { useIsOnline } from '@/hooks/core/useStore';
-import { useCall, useWhoHandled } from '@/hooks/useCalls';
+import { useWhoHandled } from '@/hooks/useCalls';
 
 import { lookOfCall } from './callLooks';
 import { Voicemail } from './Voicemail';
 
 /** What happened in a call, with its voicemail if it has one. */
-export function CallCard({ call, showsDay = true }: { call: Call; showsDay?: boolean }) {
+export function CallCard({ call, showsDay = true }: { call: CallFacts; showsDay?: boolean }) {
   const format = useFormat();
   const whoHandled = useWhoHandled(call);
   const { icon, tone } = lookOfCall(call);
@@ -34,18 +33,4 @@ export function CallCard({ call, showsDay = true }: { call: Call; showsDay?: boo
       {call.status === 'voicemail' && <Voicemail call={call} />}
     </Card>
   );
-}
-
-/** A call under its day's heading, in a thread or on a timeline. */
-export function CallEntry({ callId }: { callId: string }) {
-  const { value: call, error, retry } = useCall(callId);
-  const isOnline = useIsOnline();
-  if (call) return <CallCard call={call} showsDay={false} />;
-  if (error) {
-    const action = { label: 'Retry', onPress: retry };
-    return <Banner tone="red" text="This call couldn't be loaded" action={action} />;
-  }
-  const waiting = isOnline ? 'Loading a call…' : "This call will load when you're back online";
-  const text = call === null ? 'This call no longer exists' : waiting;
-  return <Banner tone="grey" icon="call-outline" text={text} />;
 }
