@@ -17,7 +17,11 @@ export function SectionList({
 }) {
   const List = SECTION_LISTS[section];
   const pane = useMemo<Pane>(() => ({ place: 'list', selected }), [selected]);
-  return <PaneContext value={pane}>{List && <List />}</PaneContext>;
+  return (
+    <PaneContext value={pane}>
+      <List />
+    </PaneContext>
+  );
 }
 
 /** The bottom of the stack: the list on a phone, and on a tablet the empty pane beside it. */

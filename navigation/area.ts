@@ -12,7 +12,7 @@ export interface ScreenEntry<Name extends RouteName> {
 export type SectionLists = Record<Section, ComponentType>;
 export type DetailScreens = { [Name in RouteName]: ScreenEntry<Name> };
 
-/** What one part of the app adds to the navigation. */
+/** What one part of the app adds to the navigation. Declare it with `satisfies`, to keep its names. */
 export interface NavigationArea {
   lists: Partial<SectionLists>;
   screens: Partial<DetailScreens>;

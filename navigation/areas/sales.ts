@@ -14,7 +14,7 @@ import { ReviewRequestScreen } from '@/app/reviews/ReviewRequestScreen';
 
 import type { NavigationArea } from '../area';
 
-export const salesNavigation: NavigationArea = {
+export const salesNavigation = {
   lists: { calendar: CalendarScreen, payments: PaymentListScreen, reviews: ReviewListScreen },
   screens: {
     BookCall: { component: BookCallScreen },
@@ -28,4 +28,4 @@ export const salesNavigation: NavigationArea = {
     ReviewRequestDetail: { component: ReviewRequestScreen },
     ReviewLinkSettings: { component: ReviewLinkScreen },
   },
-};
+} satisfies NavigationArea;
