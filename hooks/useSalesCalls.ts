@@ -48,23 +48,33 @@ export function useBookingForm({ booked, contactId = '', day }: BookingStart) {
     durationMin: 30,
     notes: '',
   };
-  return useSchemaForm(bookingSchema, initial, async (booking) => {
-    await call(booked ? 'moveSalesCall' : 'bookSalesCall', { salesCallId, ...booking });
-    setDay(dayOf(booking.startAt, workspace.timezone));
-    navigator.back();
-    showDone(`Call ${booked ? 'saved' : 'booked'}: ${format.dateTime(booking.startAt)}`);
-  });
+  return useSchemaForm(
+    bookingSchema,
+    initial,
+    async (booking) => {
+      await call(booked ? 'moveSalesCall' : 'bookSalesCall', { salesCallId, ...booking });
+      setDay(dayOf(booking.startAt, workspace.timezone));
+      navigator.back();
+      showDone(`Call ${booked ? 'saved' : 'booked'}: ${format.dateTime(booking.startAt)}`);
+    },
+    { followsInitial: Boolean(booked) },
+  );
 }
 
 export function useOutcomeForm({ id: salesCallId, outcome, notes }: SalesCall) {
   const call = useServer();
   const navigator = useNavigator();
   const initial = { outcome: outcome === 'scheduled' ? 'completed' : outcome, notes } as const;
-  return useSchemaForm(outcomeSchema, initial, async (result) => {
-    await call('setSalesCallOutcome', { salesCallId, ...result });
-    navigator.back();
-    showDone('Outcome saved');
-  });
+  return useSchemaForm(
+    outcomeSchema,
+    initial,
+    async (result) => {
+      await call('setSalesCallOutcome', { salesCallId, ...result });
+      navigator.back();
+      showDone('Outcome saved');
+    },
+    { followsInitial: true },
+  );
 }
 
 export function useRemoveSalesCall({ id: salesCallId, contactName }: SalesCall) {

@@ -10,8 +10,11 @@ export interface ToastAction {
   onPress: () => void;
 }
 
+let isConfirming = false;
+
 function show(type: 'success' | 'error', text: string, action?: ToastAction) {
   const needsTime = type === 'error' || action !== undefined;
+  isConfirming = !needsTime;
   AccessibilityInfo.announceForAccessibility(text);
   Toast.show({
     type,
@@ -23,6 +26,11 @@ function show(type: 'success' | 'error', text: string, action?: ToastAction) {
 
 export function showDone(text: string, action?: ToastAction) {
   show('success', text, action);
+}
+
+/** A problem or an offer to undo stays for its full time. */
+export function hideConfirmation() {
+  if (isConfirming) Toast.hide();
 }
 
 export function showProblem(text: string) {

@@ -12,6 +12,8 @@ import {
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import { hideConfirmation } from '@/services/toast';
+
 interface Overlays {
   /** From the lowest to the topmost. */
   openIds: string[];
@@ -42,12 +44,13 @@ export function OverlayHost({ children }: { children: ReactNode }) {
   );
 }
 
-/** Lifts a sheet or a dialog above the screen, and puts the keyboard away. */
+/** Lifts a sheet or a dialog above the screen, and clears away what would cover it. */
 export function Overlay({ children }: { children: ReactNode }) {
   const id = useId();
   const { openIds, setOpenIds } = useContext(OverlayContext);
   useEffect(() => {
     Keyboard.dismiss();
+    hideConfirmation();
     setOpenIds((ids) => [...ids, id]);
     return () => setOpenIds((ids) => ids.filter((each) => each !== id));
   }, [id, setOpenIds]);
