@@ -30,6 +30,5 @@ export function useInbox() {
 
 /** Messages written on this device that the server would not take. */
 export function useRefusedMessages() {
-  const { calls, discard } = useOutbox('sendMessage');
-  return { refused: calls.filter(({ refusal }) => refusal !== null), discard };
+  return useOutbox('sendMessage').calls.filter(({ refusal }) => refusal !== null);
 }

@@ -9,6 +9,7 @@ import { useAction } from './core/useAction';
 import { useList } from './core/useList';
 import { useOutbox } from './core/useOutbox';
 import { useServer } from './core/useServer';
+import { useConfirmedAction } from './useConfirmedAction';
 
 export type UnsentMessage = QueuedCall<'sendMessage'>;
 
@@ -34,6 +35,17 @@ export function useThread(contactId: string) {
   return { messages, unsent: useUnsent(contactId, messages.value) };
 }
 
+/** The ways on for a message on this device that the server would not take. */
+export function useRefusedMessage(messageId: string) {
+  const outbox = useOutbox('sendMessage');
+  const discard = useConfirmedAction(
+    { title: 'Discard this message?', confirmLabel: 'Discard', isDestructive: true },
+    async () => outbox.discard(messageId),
+  );
+  return { retry: () => outbox.retry(messageId), discard };
+}
+
+/** For a message that the server took and could not send. */
 export function useRetryMessage(messageId: string) {
   const call = useServer();
   return useAction(() => call('retryMessage', { messageId }));

@@ -12,7 +12,7 @@ import { useInbox, useRefusedMessages } from '@/hooks/useInbox';
 
 export function InboxScreen() {
   const { conversations, view, isFiltered, changeView, showEverything } = useInbox();
-  const { refused, discard } = useRefusedMessages();
+  const refused = useRefusedMessages();
   const { workspace } = useSession();
   const { open, showSection } = useNavigator();
   const selectedId = useSelected('Conversation')?.contactId;
@@ -53,9 +53,7 @@ export function InboxScreen() {
         empty={isFiltered ? noMatches : nothingYet}
         header={
           refused.length > 0 &&
-          refused.map((call) => (
-            <RefusedMessageNote key={call.id} call={call} onDiscard={() => discard(call.id)} />
-          ))
+          refused.map((message) => <RefusedMessageNote key={message.id} message={message} />)
         }
         renderRow={(conversation) => (
           <ConversationRow

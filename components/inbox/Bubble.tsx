@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 
 import { Column, Icon, Row, Text } from '@/components/ui';
 import { CHANNEL_ICONS } from '@/constants/icons';
-import { radius, space, type ColorName } from '@/constants/theme';
-import { splitAtLinks } from '@/domain/core/link';
+import { radius, space } from '@/constants/theme';
 import { CHANNEL_LABELS, type SendChannel } from '@/domain/messages/types';
 import { makeStyles } from '@/hooks/core/useTheme';
-import { showError } from '@/services/toast';
+
+import { LinkedText } from './LinkedText';
 
 export type BubbleLook = 'theirs' | 'ours' | 'quiet' | 'failed';
 
@@ -18,29 +17,6 @@ interface Props {
   facts: (string | false | null | undefined)[];
   /** Inside the bubble, after the words. */
   children?: ReactNode;
-}
-
-function LinkedText({ text, color }: { text: string; color: ColorName }) {
-  const styles = useStyles();
-  return (
-    <Text color={color} selectable>
-      {splitAtLinks(text).map((part, index) =>
-        part.isLink ? (
-          <Text
-            key={index}
-            role="link"
-            color={color}
-            style={styles.link}
-            onPress={() => void Linking.openURL(part.text).catch(showError)}
-          >
-            {part.text}
-          </Text>
-        ) : (
-          part.text
-        ),
-      )}
-    </Text>
-  );
 }
 
 export function Bubble({ look, message: { channel, subject, body }, facts, children }: Props) {
@@ -87,7 +63,6 @@ const useStyles = makeStyles((palette) => ({
   ours: { borderColor: palette.hero, backgroundColor: palette.hero },
   quiet: { borderColor: palette.tones.brand.fill, backgroundColor: palette.tint },
   failed: { borderColor: palette.danger, backgroundColor: palette.card },
-  link: { textDecorationLine: 'underline' },
   facts: { maxWidth: '100%', paddingHorizontal: space.xs },
   factsText: { fontWeight: '400' },
 }));

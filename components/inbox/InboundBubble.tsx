@@ -7,6 +7,7 @@ import type { InboundMessage } from '@/domain/messages/types';
 import { useFormat } from '@/hooks/core/useFormat';
 
 import { Bubble } from './Bubble';
+import { LinkedText } from './LinkedText';
 
 export function InboundBubble({
   message,
@@ -38,9 +39,9 @@ export function InboundBubble({
           </Text>
         </Touchable>
       )}
-      {isWholeShown && (
+      {fullText !== null && isWholeShown && (
         <Sheet title={subject || 'Email'} onClose={() => setIsWholeShown(false)}>
-          <Text selectable>{fullText}</Text>
+          <LinkedText text={fullText} color="text" />
         </Sheet>
       )}
     </Bubble>

@@ -82,3 +82,19 @@ test('a text queued for someone who opts out meanwhile fails, and the Inbox says
   await expectText('Not sent to Maya Chen');
   expect(await sentTo(maya.phone)).toEqual([]);
 });
+
+test('a text queued for someone who is merged away meanwhile is kept until it is discarded', async () => {
+  const { business, maya } = await readThenGoOffline();
+  await send('Tomorrow at nine');
+  await tap('Back');
+  const survivor = await business.addContact({ name: 'M. Chen' });
+  await business.owner.call('mergeContacts', { contactId: maya.id, survivorId: survivor.id });
+  await setAirplaneMode(false);
+
+  await tap('Show');
+  await expectText('Tomorrow at nine');
+  await tap('Discard message');
+  await tap('Discard');
+
+  await expectNoText('Not sent');
+});
