@@ -44,6 +44,12 @@ export function useContactForm(contact: Contact | null) {
     else navigator.replace('ContactDetail', { contactId });
   }
 
+  function submit(fields: ContactFields) {
+    const finish = insteadOfSaving.current ?? save;
+    insteadOfSaving.current = null;
+    return finish(fields);
+  }
+
   const initial = {
     name: contact?.name ?? '',
     phone: contact?.phone ? format.phone(contact.phone) : '',
@@ -52,11 +58,7 @@ export function useContactForm(contact: Contact | null) {
     source: contact?.source ?? '',
   };
   const schema = contact?.messengerId ? messengerContactSchema : contactSchema;
-  const form = useSchemaForm(schema, initial, (fields) => {
-    const finish = insteadOfSaving.current ?? save;
-    insteadOfSaving.current = null;
-    return finish(fields);
-  });
+  const form = useSchemaForm(schema, initial, submit, { followsInitial: true });
 
   // Both answers submit the form again, which shows the wait and lets an edited form be left.
   function answerWith(finish: Finish) {

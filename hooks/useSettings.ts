@@ -20,11 +20,13 @@ export function useBusinessForm() {
   const navigator = useNavigator();
   const { name, country, timezone, currency, postalAddress } = useSession().workspace;
   const initial = { name, country, timezone, currency, postalAddress };
-  return useSchemaForm(businessSchema, initial, async (details) => {
+
+  async function save(details: typeof initial) {
     await call('updateBusiness', details);
     navigator.back();
     showDone('Business details saved');
-  });
+  }
+  return useSchemaForm(businessSchema, initial, save, { followsInitial: true });
 }
 
 export function useEmailSenderForm() {

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import type { InferType } from 'yup';
 
 import { taskSchema } from '@/domain/tasks/callables';
 import { tasksQuery } from '@/domain/tasks/queries';
@@ -71,11 +72,13 @@ export function useTaskForm(task: Task | null, contactId?: string) {
     contactId: task?.contactId ?? contactId ?? null,
     priority: task?.priority ?? 'normal',
   };
-  return useSchemaForm(taskSchema, initial, async (fields) => {
+
+  async function save(fields: InferType<typeof taskSchema>) {
     await call('saveTask', { taskId, ...fields });
     navigator.back();
     showDone(fields.assigneeId === member.id ? 'Task saved' : 'Task assigned');
-  });
+  }
+  return useSchemaForm(taskSchema, initial, save, { followsInitial: task !== null });
 }
 
 export function useDeleteTask(task: Task) {

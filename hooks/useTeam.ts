@@ -1,3 +1,5 @@
+import type { InferType } from 'yup';
+
 import { inviteSchema, memberSchema } from '@/domain/team/callables';
 import { invitesQuery } from '@/domain/team/queries';
 import type { Invite } from '@/domain/team/types';
@@ -65,7 +67,7 @@ export function useTeammateForm({ member, phone }: Teammate) {
   const isMe = useSession().member.id === memberId;
   const initial = { role: member.role, phone: phone ?? '', onDuty: member.onDuty };
 
-  return useSchemaForm(memberSchema, initial, async (edited) => {
+  async function save(edited: InferType<typeof memberSchema>) {
     const stepsDown = isMe && edited.role !== 'owner';
     if (stepsDown && !(await confirm(STEP_DOWN))) return;
     if ((edited.phone && format.phone(edited.phone)) !== phone) {
@@ -78,7 +80,8 @@ export function useTeammateForm({ member, phone }: Teammate) {
     if (edited.role !== member.role) await call('setMemberRole', { memberId, role: edited.role });
     if (stepsDown) navigator.showSection('settings');
     else navigator.back();
-  });
+  }
+  return useSchemaForm(memberSchema, initial, save, { followsInitial: true });
 }
 
 export function useRemoveMember({ id: memberId, displayName }: Member) {

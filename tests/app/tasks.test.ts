@@ -22,3 +22,24 @@ test('a task is listed under its due date until it is ticked off', async () => {
   await expectText('Nothing to do');
   expect(await business.list('tasks')).toMatchObject([{ done: true }]);
 });
+
+test("saving a task keeps a teammate's change to a field that was left alone", async () => {
+  const business = await createBusiness({ hasNumber: false });
+  const member = await business.addMember();
+  const task = { taskId: 'quote', assigneeId: member.uid, dueAt: Date.now() };
+  await business.owner.call('saveTask', { ...task, title: 'Send the quote' });
+  await openApp(member);
+  await openSection('Tasks');
+  await tap('Send the quote');
+  await tap('High');
+  await business.owner.call('saveTask', { ...task, title: 'Send the new quote' });
+  await expectText('Send the new quote');
+
+  await tap('Save task');
+
+  await expectText('Task saved');
+  expect(await business.get('tasks', 'quote')).toMatchObject({
+    title: 'Send the new quote',
+    priority: 'high',
+  });
+});
