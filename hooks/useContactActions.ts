@@ -2,9 +2,9 @@ import type { Contact, ContactAddress, Stage, TextConsent } from '@/domain/conta
 import { showDone } from '@/services/toast';
 
 import { useAction, useHopefulEdit } from './core/useAction';
-import { useConfirm } from './core/useConfirm';
 import { useNavigator } from './core/useNavigator';
 import { useServer } from './core/useServer';
+import { useConfirmedAction } from './useConfirmedAction';
 
 /** Small changes that show at once, and revert with a toast if the server says no. */
 export function useContactEdits(contactId: string) {
@@ -47,40 +47,38 @@ export function useContactDeletion({ id: contactId, name }: Contact) {
 export function useOtherAddress(contact: Contact, { channel, value }: ContactAddress) {
   const { id: contactId, name, phone, email, tags, source } = contact;
   const call = useServer();
-  const confirm = useConfirm();
   const isPhone = channel === 'sms';
   return {
     makeMain: useAction(() => {
       const addresses = isPhone ? { phone: value, email } : { phone, email: value };
       return call('saveContact', { contactId, name, tags, source, ...addresses });
     }),
-    remove: useAction(async () => {
-      const isSure = await confirm({
+    remove: useConfirmedAction(
+      {
         title: `Remove this ${isPhone ? 'phone' : 'email'}?`,
         message: 'The next message from it will start a new contact.',
         confirmLabel: 'Remove',
         isDestructive: true,
-      });
-      if (!isSure) return;
-      await call('removeOtherAddress', { contactId, channel: isPhone ? 'sms' : 'email', value });
-    }),
+      },
+      () => call('removeOtherAddress', { contactId, channel: isPhone ? 'sms' : 'email', value }),
+    ),
   };
 }
 
 export function usePossibleDuplicate(contact: Contact, other: Contact) {
   const call = useServer();
-  const confirm = useConfirm();
   return {
-    merge: useAction(async () => {
-      const isSure = await confirm({
+    merge: useConfirmedAction(
+      {
         title: `Merge into ${contact.name}?`,
         message: `The phone, email, tags and whole history of ${other.name} move to this contact. This can't be undone.`,
         confirmLabel: 'Merge',
-      });
-      if (!isSure) return;
-      await call('mergeContacts', { contactId: other.id, survivorId: contact.id });
-      showDone('Contacts merged');
-    }),
+      },
+      async () => {
+        await call('mergeContacts', { contactId: other.id, survivorId: contact.id });
+        showDone('Contacts merged');
+      },
+    ),
     dismiss: useAction(() =>
       call('dismissDuplicate', { contactId: contact.id, otherId: other.id }),
     ),

@@ -1,4 +1,7 @@
+import { StyleSheet } from 'react-native';
+
 import { Column, Icon, IconButton, MenuButton, Row, Text } from '@/components/ui';
+import { space } from '@/constants/theme';
 import { isMainAddress } from '@/domain/contacts/addresses';
 import type { Contact, ContactAddress } from '@/domain/contacts/types';
 import {
@@ -30,7 +33,7 @@ export function AddressRow({ contact, address }: { contact: Contact; address: Co
   return (
     <Row gap="md">
       <Icon name={isPhone ? 'call-outline' : 'mail-outline'} size={18} color="muted" />
-      <Column gap="none" fill>
+      <Column gap="none" style={styles.lines} fill>
         <Text>{text}</Text>
         {note !== null && (
           <Text variant="small" color={isMain ? 'danger' : 'muted'}>
@@ -38,7 +41,7 @@ export function AddressRow({ contact, address }: { contact: Contact; address: Co
           </Text>
         )}
       </Column>
-      {isMain ? (
+      {isMain || contact.deletedAt !== null ? (
         <IconButton icon="copy-outline" color="muted" label={`Copy ${noun}`} onPress={copy} />
       ) : (
         <MenuButton
@@ -53,3 +56,7 @@ export function AddressRow({ contact, address }: { contact: Contact; address: Co
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  lines: { paddingVertical: space.xs },
+});
