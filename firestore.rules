@@ -59,7 +59,7 @@ service cloud.firestore {
           'enrollments',
           'events',
           'formLinks',
-          'images',
+
           'liveEvents',
           'liveSequences',
           'members',
@@ -155,11 +155,16 @@ service cloud.firestore {
 
       // Never changed, since the site serves them with immutable cache headers.
       match /images/{id} {
+        function holdsImageIn(field) {
+          return hasExactly(['id', 'ownerId', field, 'width', 'height', 'createdAt'])
+            && incoming()[field] is bytes
+            && incoming()[field].size() < 700000;
+        }
+
+        allow read: if isMember();
         allow create: if owns(incoming())
-          && hasExactly(['id', 'ownerId', 'jpeg', 'width', 'height', 'createdAt'])
+          && (holdsImageIn('jpeg') || holdsImageIn('png'))
           && incoming().id == id
-          && incoming().jpeg is bytes
-          && incoming().jpeg.size() < 700000
           && incoming().width is int
           && incoming().height is int
           && incoming().createdAt is int;

@@ -111,6 +111,15 @@ describe('an image', () => {
     expect(await whoCanUpdate('images', image, { jpeg: jpegOf(11) })).toEqual([]);
   });
 
+  test('can be a PNG instead of a JPEG', async () => {
+    const { jpeg: png, ...rest } = image;
+    expect(await whoCanCreate('images', { ...rest, png })).toEqual(THE_TEAM);
+  });
+
+  test('cannot be both', async () => {
+    expect(await whoCanCreate('images', { ...image, png: image.jpeg })).toEqual([]);
+  });
+
   test('must be under 700 KB', async () => {
     expect(await whoCanCreate('images', { ...image, jpeg: jpegOf(700_000) })).toEqual([]);
   });

@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs';
+
+import { readCollectionNames } from '../support/collections';
 import { setUpRules, THE_TEAM, WORKSPACE } from './support';
 
 const { seed, whoCan } = setUpRules();
@@ -43,12 +46,20 @@ const READERS = [
     'socialTokens',
     'facebookLogins',
     'schedules',
+    'eventChores',
+    'sequenceJobs',
+    'messengerBacklog',
     'anythingElse',
   ].map((name) => [`${WORKSPACE}/${name}/one`, []]),
-  ...['workspaceSlugs', 'businessNumbers', 'facebookPages', 'shortLinks', 'system'].map((name) => [
-    `${name}/one`,
-    [],
-  ]),
+  ...[
+    'workspaceSlugs',
+    'businessNumbers',
+    'facebookPages',
+    'shortLinks',
+    'handovers',
+    'workspaceDeletions',
+    'system',
+  ].map((name) => [`${name}/one`, []]),
 ];
 
 // Naming the author as the owner shows that owning a record gives no right to write it.
@@ -67,6 +78,14 @@ describe.each(READERS)('%s', (path, readers) => {
     ]);
     expect(writers.flat()).toEqual([]);
   });
+});
+
+test('the rules open exactly the collections that the app has a type for', () => {
+  const lists = readFileSync('firestore.rules', 'utf8').match(/collection in \[[^\]]*\]/g);
+  // Forwarding phones have a rule of their own, as do images, which the app never lists.
+  const opened = [...lists.join().match(/(?<=')\w+(?=')/g), 'forwardingPhones'];
+
+  expect(opened.sort()).toEqual(readCollectionNames().sort());
 });
 
 test('only the team can list its contacts', async () => {
