@@ -20,6 +20,39 @@ async function notRefused(names, code, ask) {
   return names.filter((_, index) => results[index].reason?.code !== code);
 }
 
+test("these callables are the Owner's alone", () => {
+  expect([...FOR_THE_OWNER].sort()).toEqual([
+    'cancelInvite',
+    'chooseBusinessNumber',
+    'connectPaymentAccount',
+    'connectYouTube',
+    'deleteWorkspace',
+    'disconnectPaymentAccount',
+    'disconnectSocialAccount',
+    'inviteMember',
+    'listFreeNumbers',
+    'removeMember',
+    'setEmailSender',
+    'setForwardingPhone',
+    'setMemberRole',
+    'setOnDuty',
+    'setReviewLink',
+    'startFacebookLogin',
+    'updateBrand',
+    'updateBusiness',
+  ]);
+});
+
+test('only these callables are open to someone with no workspace', () => {
+  expect(NAMES.filter((name) => !FOR_THE_TEAM.includes(name)).sort()).toEqual([
+    'acceptInvite',
+    'createWorkspace',
+    'declineInvite',
+    'deleteAccount',
+    'listMyInvites',
+  ]);
+});
+
 describe('every callable', () => {
   test('refuses someone who is not signed in', async () => {
     const { world, business } = await start();
