@@ -16,19 +16,20 @@ interface Email {
   unsubscribeUrl: string | null;
 }
 
-const BUTTON_PARAGRAPH = /^([^\n:]{1,48}):\s(https?:\/\/\S+)$/;
+const BUTTON_PARAGRAPH = /^([^\n:]{1,48}):\s(https?:\/\/\S+?)[.!]?$/;
 
 // Mail apps drop style sheets, so every style is inline.
 const styles = {
   body: `margin:0;padding:24px 12px;background:#f5f5f3;font-family:${SANS_FONTS}`,
   column: 'max-width:560px;margin:0 auto;table-layout:fixed',
   card: 'padding:32px 28px 16px;background:#ffffff;border-radius:12px;color:#17191c;font-size:16px;line-height:1.6;word-wrap:break-word',
-  brand: 'margin:0 0 24px;font-size:18px;font-weight:700',
-  logo: 'height:40px;margin-right:12px;vertical-align:middle;border-radius:6px',
+  brand: 'margin:0 0 24px;font-size:18px;font-weight:700;line-height:1.3',
+  logo: 'display:block;height:40px;max-width:100%;margin-bottom:12px;object-fit:contain;border-radius:6px',
   paragraph: 'margin:0 0 16px',
   button:
     'display:inline-block;margin:4px 0;padding:12px 24px;border-radius:8px;font-weight:600;text-decoration:none',
-  footer: 'padding:20px 28px;color:#5b6068;font-size:13px;line-height:1.6;text-align:center',
+  footer:
+    'padding:20px 28px;color:#5b6068;font-size:13px;line-height:1.6;text-align:center;word-wrap:break-word',
   footerLink: 'color:#5b6068',
 };
 
@@ -64,8 +65,8 @@ function Paragraph({ text, color }: { text: string; color: string }) {
   );
 }
 
-function signatureOf({ name, postalAddress }: Business): string {
-  return [name, postalAddress.split(/,?\s*\n\s*/).join(', ')].filter(Boolean).join(' · ');
+function signatureLines({ name, postalAddress }: Business): string[] {
+  return [name, postalAddress.split(/,?\s*\n\s*/).join(', ')].filter(Boolean);
 }
 
 function BrandedEmail({ business, subject, body, unsubscribeUrl }: Email) {
@@ -93,8 +94,9 @@ function BrandedEmail({ business, subject, body, unsubscribeUrl }: Email) {
           </tr>
           <tr>
             <td style={styles.footer}>
-              {signatureOf(business)}
-              <br />
+              {signatureLines(business).map((line) => (
+                <div key={line}>{line}</div>
+              ))}
               {unsubscribeUrl && (
                 <a href={unsubscribeUrl} style={styles.footerLink}>
                   Unsubscribe
@@ -111,7 +113,7 @@ function BrandedEmail({ business, subject, body, unsubscribeUrl }: Email) {
 /** An email in the business's brand, and its plain-text twin. */
 export function renderEmail(email: Email): { html: string; text: string } {
   const { business, body, unsubscribeUrl } = email;
-  const footer = [signatureOf(business), unsubscribeUrl && `Unsubscribe: ${unsubscribeUrl}`];
+  const footer = [...signatureLines(business), unsubscribeUrl && `Unsubscribe: ${unsubscribeUrl}`];
   return {
     html: `<!doctype html>${renderToString(<BrandedEmail {...email} />)}`,
     text: `${body}\n\n-- \n${footer.filter(Boolean).join('\n')}`,
