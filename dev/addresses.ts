@@ -15,7 +15,6 @@ export const PORTS = {
   firestoreWebsocket: 9150,
   emulatorHub: 4400,
   emulatorLogging: 4500,
-  inspector: 9229,
 } as const;
 
 export function functionUrl(name: string, host: string = LOOPBACK): string {

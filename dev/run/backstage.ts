@@ -1,7 +1,7 @@
 // The process beside the emulators. It hosts the stand-ins, runs the scheduled jobs and seeds the
 // demo. The Functions emulator answers one request at a time, so there a job would hold up the app.
 
-import { statSync } from 'node:fs';
+import { rmSync, statSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -10,13 +10,16 @@ import { inspect, parseArgs } from 'node:util';
 import { MINUTE, SECOND } from '@/domain/core/time';
 import { inTurn } from '@/functions/src/core/turns';
 
-import { functionUrl, LOOPBACK, PORTS, PROJECT_ID } from '../addresses';
+import { functionUrl, PORTS, PROJECT_ID } from '../addresses';
 import { createClock } from '../server/clock';
 import { connectToEmulators } from '../server/connect';
 import { devSettings } from '../server/settings';
 import { startStandIns, type StandIns } from '../standIns';
 import { BUNDLES, writeIfChanged } from './bundles';
 import type * as ServerCode from './serverCode';
+
+// While this file exists, the triggers in dev/functions/index.ts do nothing.
+const SEEDING_FLAG = 'dev/functions/lib/.seeding';
 
 const { host, live } = parseArgs({
   options: { host: { type: 'string' }, live: { type: 'boolean' } },
@@ -55,26 +58,22 @@ async function repeat(pause: number, work: () => Promise<void>) {
   }
 }
 
-async function switchTriggers(state: 'enable' | 'disable') {
-  const hub = `http://${LOOPBACK}:${PORTS.emulatorHub}`;
-  await fetch(`${hub}/functions/${state}BackgroundTriggers`, { method: 'PUT' });
-}
-
 /** Lends the stand-ins to the demo's back-dated server, with no trigger to send ahead of it. */
 async function resetDemo(standIns: StandIns) {
   const clock = createClock(Date.now());
-  await switchTriggers('disable');
+  writeFileSync(SEEDING_FLAG, '');
   now = clock.now;
   try {
     await latestServerCode().seedDemo({ db, auth, standIns, clock, settings });
   } finally {
     now = Date.now;
     standIns.sendEventsTo(functionUrl('site'));
-    await switchTriggers('enable');
+    rmSync(SEEDING_FLAG);
   }
 }
 
 async function main() {
+  rmSync(SEEDING_FLAG, { force: true });
   const standIns = await startStandIns({ now: () => now(), isLive: live, ports: PORTS, host });
   standIns.sendEventsTo(functionUrl('site'));
   const config = JSON.stringify({ providers: standIns.config, settings });

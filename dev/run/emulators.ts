@@ -2,7 +2,7 @@ import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { createInterface } from 'node:readline';
 import { stripVTControlCharacters } from 'node:util';
 
-import { PORTS, PROJECT_ID } from '../addresses';
+import { PROJECT_ID } from '../addresses';
 import { beforeExit, exit, SetupProblem } from './command';
 import { startProcess } from './processes';
 
@@ -35,7 +35,8 @@ export function startEmulators(emulators: Emulator[], { isOnLan = false } = {}) 
       `--config=${isOnLan ? writeLanConfig(emulators) : CONFIG}`,
       `--only=${emulators.join(',')}`,
       // This keeps one warm process, where the emulator would start one for each parallel request.
-      ...(emulators.includes('functions') ? [`--inspect-functions=${PORTS.inspector}`] : []),
+      // It names no port, since a reload starts the new process before the old has let go of its.
+      ...(emulators.includes('functions') ? ['--inspect-functions'] : []),
     ],
     {
       // Out of Ctrl-C's reach: a second signal would make the CLI quit and leave Java running.

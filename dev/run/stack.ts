@@ -1,11 +1,18 @@
 import pRetry from 'p-retry';
 
+import { MINUTE } from '@/domain/core/time';
+
 import { LOOPBACK, simulatorUrl } from '../addresses';
 import { buildBundle, watchBundle } from './build';
 import { BUNDLES } from './bundles';
 import { SetupProblem } from './command';
 import { startEmulators } from './emulators';
-import { requireEmulatorTools, requireFreePorts, type PortName } from './prerequisites';
+import {
+  isListening,
+  requireEmulatorTools,
+  requireFreePorts,
+  type PortName,
+} from './prerequisites';
 import { keepRunning, startNode } from './processes';
 
 const STACK_PORTS: PortName[] = [
@@ -18,17 +25,21 @@ const STACK_PORTS: PortName[] = [
   'firestoreWebsocket',
   'emulatorHub',
   'emulatorLogging',
-  'inspector',
 ];
 
-export function isStackRunning(): Promise<boolean> {
-  return fetch(`${simulatorUrl()}/api/health`, { signal: AbortSignal.timeout(5000) })
-    .then(async (response) => (await response.text()) === 'Tendril')
-    .catch(() => false);
+/** Waits for an answer, since the stand-ins may be starting, or busy loading an edit. */
+function doStandInsAnswer(): Promise<boolean> {
+  const signal = AbortSignal.timeout(MINUTE);
+  async function ask() {
+    const response = await fetch(`${simulatorUrl()}/api/health`, { signal });
+    if ((await response.text()) !== 'Tendril') throw new Error('Not ready');
+    return true;
+  }
+  return pRetry(ask, { retries: Infinity, minTimeout: 200, factor: 1, signal }).catch(() => false);
 }
 
-async function requireBackstage() {
-  if (!(await isStackRunning())) throw new SetupProblem('The stand-ins did not start.');
+export async function isStackRunning(): Promise<boolean> {
+  return (await isListening('emulatorHub')) && doStandInsAnswer();
 }
 
 /** Deletes the demo workspace of the running stack, if it has one, and makes it anew. */
@@ -52,7 +63,7 @@ export async function startStack({ isLive, host = LOOPBACK }: { isLive: boolean;
   const backstage = keepRunning('The stand-ins', () =>
     startNode(args, { stdio: ['ignore', 'inherit', 'inherit'] }),
   );
-  await pRetry(requireBackstage, { retries: 300, minTimeout: 200, factor: 1 });
+  if (!(await doStandInsAnswer())) throw new SetupProblem('The stand-ins did not start.');
 
   if (!isLive) return;
   await watchBundle(BUNDLES.functions);
