@@ -4,7 +4,6 @@ import { fold, tidyLine } from '@/domain/core/text';
 import type { ContactAddress } from './types';
 
 const MAX_KEY_LENGTH = 40;
-const MAX_NAME_WORDS = 8;
 const SUBSCRIBER_DIGITS = 7;
 const LAST_DIGITS = 4;
 
@@ -15,9 +14,13 @@ interface Searchable {
   otherAddresses?: ContactAddress[];
 }
 
+function wordsOf(text: string): string[] {
+  return fold(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
 /** Letters and digits only, so that "O'Neil", "o neil" and "(415) 555" need no special cases. */
 function squeeze(text: string): string[] {
-  return [...fold(text).replace(/[^\p{L}\p{N}]/gu, '')].slice(0, MAX_KEY_LENGTH);
+  return [...wordsOf(text).join('')].slice(0, MAX_KEY_LENGTH);
 }
 
 function prefixesOf(text: string): string[] {
@@ -33,10 +36,14 @@ function spellingsOf({ channel, value }: ContactAddress): string[] {
 
 /** Every start of the name from any word on, of each email, and of each phone however spelled. */
 export function searchKeysOf({ name, phone, email, otherAddresses = [] }: Searchable): string[] {
-  const words = name.split(/[\s'’-]+/).slice(0, MAX_NAME_WORDS);
+  const words = wordsOf(name);
+  const [first = '', ...rest] = words;
+  const last = rest.pop() ?? '';
   const texts = [
     ...words.map((_, index) => words.slice(index).join('')),
-    [...words.slice(-1), ...words.slice(0, -1)].join(''),
+    // "Mary Jane Smith" is also found as "Mary Smith" and as "Smith, Mary Jane".
+    first + last,
+    last + first + rest.join(''),
     email ?? '',
     ...(phone ? spellingsOf({ channel: 'sms', value: phone }) : []),
     ...otherAddresses.flatMap(spellingsOf),

@@ -38,6 +38,15 @@ describe('search', () => {
     expect(zoe.searchKeys).toContain(searchKeyFor(typed));
   });
 
+  test.each([
+    ['Mary Smith', 'Mary Jane Smith'],
+    ['smith', 'J.R.Smith'],
+    ['ben', 'Ana&Ben Ruiz'],
+    ['ortiz', 'María José de los Ángeles de la Cruz Ortiz'],
+  ])('"%s" finds %s', (typed, name) => {
+    expect(contact({ name }).searchKeys).toContain(searchKeyFor(typed));
+  });
+
   test('the middle of a word finds nobody', () => {
     expect(zoe.searchKeys).not.toContain(searchKeyFor('nne'));
   });
