@@ -3,9 +3,12 @@ import { expect, test } from 'vitest';
 import { publishEvent } from '@/dev/server/events';
 import { publishPage } from '@/dev/server/pages';
 import { connectPayments, createPaymentLink } from '@/dev/server/sales';
+import { publishSequence } from '@/dev/server/sequences';
 import { DAY, MINUTE } from '@/domain/core/time';
+import { RECORD_COLLECTIONS } from '@/functions/src/contacts/records';
 
 import { type } from '../support/messages';
+import { email as emailStep } from '../support/sequences';
 import { startWorld } from '../support/world';
 
 async function startWithTwoContacts() {
@@ -140,13 +143,42 @@ async function dumpWorkspace(world, business) {
   );
 }
 
+async function giveEveryKindOfRecord(world, business, { id: contactId, name, email, phone }) {
+  const { call, uid } = business.owner;
+  const { voice } = world.standIns;
+  const soon = world.clock.now() + DAY;
+  const booking = { salesCallId: 'booking', memberId: uid, startAt: soon, durationMin: 30 };
+  const request = { reviewRequestId: 'review', channel: 'sms', body: 'How did we do?' };
+  const sequenceId = await publishSequence(business, { steps: [emailStep('Welcome')] });
+
+  await payAndRegister(world, business, contactId);
+  await world.postForm((await publishPage(business)).url, { name, email, phone });
+  await call('enrollContact', { requestId: 'enroll', sequenceId, contactId });
+  await call('saveTask', { taskId: 'task', title: name, assigneeId: uid, dueAt: soon, contactId });
+  await call('bookSalesCall', { ...booking, contactId });
+  await call('setReviewLink', { reviewUrl: 'example.com/acme' });
+  await call('sendReviewRequest', { ...request, contactId });
+  await voice.leaveVoicemail(await voice.callBusiness(phone, business.number), `It's ${name}`);
+
+  for (const collection of RECORD_COLLECTIONS) {
+    expect(await business.list(collection, { contactId }), collection).not.toEqual([]);
+  }
+}
+
+test('after a merge no record of any kind points at the duplicate', async () => {
+  const { world, business, duplicate, merge } = await startWithTwoContacts();
+  await giveEveryKindOfRecord(world, business, duplicate);
+
+  await merge();
+
+  const records = await dumpWorkspace(world, business);
+  expect(records.filter((record) => record.includes(duplicate.id))).toEqual([]);
+});
+
 test('30 days after a deletion nothing names the person, though their payment stays', async () => {
   const { world, business, duplicate: person } = await startWithTwoContacts();
   const { id, name, email, phone } = person;
-  await payAndRegister(world, business, id);
-  await world.postForm((await publishPage(business)).url, { name, email, phone });
-  await business.receiveText(phone, 'Please forget me');
-  expect(await business.list('submissions', { contactId: id })).toHaveLength(1);
+  await giveEveryKindOfRecord(world, business, person);
   await business.member.call('deleteContact', { contactId: id });
 
   world.clock.advance(30 * DAY);

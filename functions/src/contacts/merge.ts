@@ -10,6 +10,7 @@ import { doc, exists, read, readExisting } from '../core/documents';
 import type { Caller } from '../core/server';
 import { idFrom } from '../core/tokens';
 import { dropDoubleRegistrations, refreshRegistrations } from '../events/contactGuests';
+import { reclaimSeats } from '../events/deletedGuests';
 import { readAddresses } from '../intake/addresses';
 import { mergeEnrollments } from '../sequences/mergeEnrollments';
 import { signalSequences, type Signal } from '../sequences/signals';
@@ -95,6 +96,8 @@ async function merge(caller: Caller, pair: Pair, fields?: ContactFields) {
     const signals: Signal[] = [{ kind: 'stageChanged' }, { kind: 'tagsAdded', tags: newTags }];
     await signalSequences(caller, changes, merged, signals);
   });
+  // Either of the two may have been deleted.
+  await reclaimSeats(caller, merged.id);
 }
 
 export function mergeContacts(caller: Caller, pair: Pair) {
