@@ -20,7 +20,7 @@ import { useConfirmedAction } from './useConfirmedAction';
 
 const STEP_DOWN: Question = {
   title: 'Stop being an owner?',
-  message: 'Only another owner can make you one again.',
+  message: 'Your open invitations are withdrawn, and only another owner can make you one again.',
   confirmLabel: 'Step down',
   isDestructive: true,
 };
