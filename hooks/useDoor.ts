@@ -126,7 +126,19 @@ export function useDoor(eventId: string) {
 
 export type Door = ReturnType<typeof useDoor>;
 
-export function useFinishAttendance({ id: eventId, counts }: LiveEvent) {
+function consequencesOfFinishing({ counts, endAt, format }: LiveEvent): string {
+  const sentences = [
+    Date.now() < endAt && 'The event is still on, and this closes its sign-ups.',
+    counts.going === 0
+      ? 'Nobody is left to check in.'
+      : `${countOf(counts.going, 'guest')} will be marked as no-show, which starts any follow-up for those who stayed away.`,
+    format === 'inPerson' && 'Make sure that every device at the door has sent its check-ins.',
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
+
+export function useFinishAttendance(event: LiveEvent) {
+  const eventId = event.id;
   const call = useServer();
   const confirm = useConfirm();
   const { unsentCount } = useCheckInOutbox(eventId);
@@ -136,7 +148,7 @@ export function useFinishAttendance({ id: eventId, counts }: LiveEvent) {
     }
     const isSure = await confirm({
       title: 'Finish attendance?',
-      message: `${countOf(counts.going, 'guest')} will be marked as no-show, and get the follow-up for those who stayed away. Make sure that every device at the door has sent its check-ins.`,
+      message: consequencesOfFinishing(event),
       confirmLabel: 'Finish',
       cancelLabel: 'Not yet',
     });

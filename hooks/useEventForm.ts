@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { changeOfPlan, newEventContent, repeatOf } from '@/domain/events/content';
+import { changeOfPlan, eventSlugOf, newEventContent, repeatOf } from '@/domain/events/content';
 import { eventSchema } from '@/domain/events/schemas';
 import { guestsToTell } from '@/domain/events/seats';
 import type { EventContent, EventDraft } from '@/domain/events/types';
@@ -15,7 +15,7 @@ import { useSchemaForm, type Form } from './core/useSchemaForm';
 import { useSession } from './core/useSession';
 import { useIsOnline } from './core/useStore';
 import { useCreateDraft } from './useDrafts';
-import { eventSlugOf, useEventDrafts, useLiveEvent, useShownEventList } from './useEvents';
+import { useEventDrafts, useLiveEvent, useShownEventList } from './useEvents';
 
 export type EventForm = Form<EventContent>;
 
@@ -65,7 +65,7 @@ export function useEditEventForm(draft: EventDraft) {
     });
   }
 
-  /** Until it is published or renamed, the page is named after the event. */
+  /** Once the event is published, the server renames the page and its address stays. */
   function renamePage(title: string) {
     const oldTitle = draft.content.title;
     if (draft.live || title === oldTitle) return;
@@ -76,7 +76,7 @@ export function useEditEventForm(draft: EventDraft) {
     }));
   }
 
-  const form: EventForm = useSchemaForm(eventSchema, draft.content, async (content) => {
+  async function save(content: EventContent) {
     if (publishes && !(await mayTellGuests(content))) return;
     renamePage(content.title);
     drafts.event.edit(() => content);
@@ -85,6 +85,8 @@ export function useEditEventForm(draft: EventDraft) {
       showDone('Your changes are published');
     }
     navigator.back();
-  });
+  }
+
+  const form: EventForm = useSchemaForm(eventSchema, draft.content, save, { followsInitial: true });
   return { form, publishes };
 }

@@ -1,5 +1,5 @@
-import { slugify } from '@/domain/core/text';
 import { awaitsAttendance } from '@/domain/events/attendance';
+import { eventSlugOf } from '@/domain/events/content';
 import { liveEventsQuery, unpublishedEventsQuery } from '@/domain/events/queries';
 import { guestsToTell } from '@/domain/events/seats';
 import type { EventDraft, LiveEvent } from '@/domain/events/types';
@@ -7,13 +7,13 @@ import { eventPageContent } from '@/domain/pages/templates';
 import { showDone } from '@/services/toast';
 
 import { useAction } from './core/useAction';
-import { useConfirm } from './core/useConfirm';
 import { useDocument } from './core/useDocument';
 import { useNow } from './core/useFormat';
 import { useKeptState } from './core/useKeptState';
 import { useList } from './core/useList';
 import { useNavigator } from './core/useNavigator';
 import { useServer } from './core/useServer';
+import { useConfirmedAction } from './useConfirmedAction';
 import { useCreateDraft, useDraft, useDraftList } from './useDrafts';
 
 const RECENT_EVENTS = 5;
@@ -41,10 +41,6 @@ export function useUnpublishedEventList() {
   return useDraftList(unpublishedEventsQuery);
 }
 
-export function eventSlugOf(title: string): string {
-  return slugify(title) || 'event';
-}
-
 /** An event's draft and its page's, which are saved and first published together. */
 export function useEventDrafts(eventId: string) {
   const call = useServer();
@@ -70,12 +66,12 @@ export function useEventDrafts(eventId: string) {
   return { event, page, flush, ensurePage, publish };
 }
 
-export function useEventActions({ id: eventId, content }: EventDraft) {
+export function useEventActions({ id: eventId, content }: EventDraft, event: LiveEvent | null) {
   const call = useServer();
-  const confirm = useConfirm();
   const navigator = useNavigator();
   const drafts = useEventDrafts(eventId);
   const [, showList] = useShownEventList();
+  const guests = event && guestsToTell(event);
 
   return {
     page: drafts.page.value,
@@ -89,31 +85,31 @@ export function useEventActions({ id: eventId, content }: EventDraft) {
       showList('upcoming');
       showDone('Your event is open for sign-ups');
     }),
-    cancel: useAction(async (event: LiveEvent) => {
-      const guests = guestsToTell(event);
-      const isSure = await confirm({
-        title: `Cancel ${event.title}?`,
+    cancel: useConfirmedAction(
+      {
+        title: `Cancel ${content.title}?`,
         message: `${guests ? `${guests} will be told. ` : ''}Sign-ups and reminders end. This can't be undone.`,
         confirmLabel: 'Cancel event',
         cancelLabel: 'Keep it',
         isDestructive: true,
-      });
-      if (isSure) await call('cancelEvent', { eventId });
-    }),
-    remove: useAction(async () => {
-      const isSure = await confirm({
+      },
+      () => call('cancelEvent', { eventId }),
+    ),
+    remove: useConfirmedAction(
+      {
         title: `Delete ${content.title}?`,
         message: "Its registration page goes with it. This can't be undone.",
         confirmLabel: 'Delete',
         isDestructive: true,
-      });
-      if (!isSure) return;
-      await drafts.flush();
-      await call('deleteEvent', { eventId });
-      drafts.event.forget();
-      drafts.page.forget();
-      navigator.back();
-    }),
+      },
+      async () => {
+        await drafts.flush();
+        await call('deleteEvent', { eventId });
+        drafts.event.forget();
+        drafts.page.forget();
+        navigator.back();
+      },
+    ),
   };
 }
 

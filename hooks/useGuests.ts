@@ -16,6 +16,7 @@ import { useList } from './core/useList';
 import { useNavigator } from './core/useNavigator';
 import { useSchemaForm } from './core/useSchemaForm';
 import { useServer } from './core/useServer';
+import { useConfirmedAction } from './useConfirmedAction';
 import { useCsvExport } from './useCsvExport';
 
 export function useRegistration(registrationId: string) {
@@ -52,24 +53,23 @@ export function useGuestListActions({ id: eventId, title }: LiveEvent) {
 
 export function useGuestActions({ id: registrationId, contactName, status }: Registration) {
   const call = useServer();
-  const confirm = useConfirm();
   return {
     copyTicketLink: useAction(async () => {
       copyText('Ticket link', await call('getTicketLink', { registrationId }));
     }),
-    cancel: useAction(async () => {
-      const isSure = await confirm({
+    cancel: useConfirmedAction(
+      {
         title: `Cancel ${contactName}'s registration?`,
         message:
           status === 'waiting'
             ? 'They are told, and lose their place in line.'
-            : 'They are told, and their seat goes to the first who is waiting.',
+            : 'They are told, and their seat can go to someone else.',
         confirmLabel: 'Cancel it',
         cancelLabel: 'Keep it',
         isDestructive: true,
-      });
-      if (isSure) await call('cancelGuest', { registrationId });
-    }),
+      },
+      () => call('cancelGuest', { registrationId }),
+    ),
   };
 }
 

@@ -15,7 +15,7 @@ import { useGuestGroup } from '@/hooks/useGuests';
 const TABS = { overview: 'Overview', guests: 'Guests', results: 'Results' };
 
 function UnpublishedEvent({ draft }: { draft: EventDraft }) {
-  const actions = useEventActions(draft);
+  const actions = useEventActions(draft, null);
   const isOnline = useIsOnline();
   const parts = { draft, event: null, actions };
   const publish = (
@@ -39,7 +39,7 @@ function UnpublishedEvent({ draft }: { draft: EventDraft }) {
 
 function PublishedEvent({ draft, event }: { draft: EventDraft; event: LiveEvent }) {
   const eventId = event.id;
-  const parts = { draft, event, actions: useEventActions(draft) };
+  const parts = { draft, event, actions: useEventActions(draft, event) };
   const [tab, setTab] = useKeptState<keyof typeof TABS>(`event.tab ${eventId}`, 'overview');
   const [group] = useGuestGroup(event);
   const { open } = useNavigator();

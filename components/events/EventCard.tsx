@@ -5,7 +5,7 @@ import { Card, Column, Detail, Divider, Meter, Pill, Row, Text } from '@/compone
 import { radius } from '@/constants/theme';
 import { countOf, formatCount } from '@/domain/core/text';
 import { formatDateTime } from '@/domain/core/time';
-import { seatsTaken } from '@/domain/events/seats';
+import { isOn, seatsTaken } from '@/domain/events/seats';
 import type { EventDetails, LiveEvent } from '@/domain/events/types';
 import { eventDate, eventHours } from '@/domain/events/wording';
 import { useNow } from '@/hooks/core/useFormat';
@@ -22,6 +22,11 @@ function describeReminders({ day, hour }: EventDetails['reminders']): string {
 function Seats({ details, event }: Props) {
   const { capacity, hasWaitlist } = details;
   const taken = event ? seatsTaken(event.counts) : 0;
+  if (event?.isPast && event.cancelledAt === null) {
+    const { attended } = event.counts;
+    const turnout = `${formatCount(attended)} of ${formatCount(taken)}`;
+    return <Meter label="Guests who came" value={attended} total={taken} valueLabel={turnout} />;
+  }
   if (capacity === null) {
     return <Detail icon="people-outline" text={`${countOf(taken, 'guest')}, with no limit`} />;
   }
@@ -46,6 +51,8 @@ interface Props {
 export function EventCard({ details, event }: Props) {
   const { title, cover, format, joinUrl, venue, closesAt, timezone, reminders } = details;
   const coverUrl = useImageUrl(cover?.id);
+  const now = useNow();
+  const isOver = event !== null && !isOn(event, now);
   return (
     <Card>
       {cover && <Image source={coverUrl} alt="" contentFit="cover" style={styles.cover} />}
@@ -55,7 +62,7 @@ export function EventCard({ details, event }: Props) {
           <Text variant="heading">{title}</Text>
           <Text color="softText">{eventDate(details)}</Text>
         </Column>
-        <Pill {...eventPill(event, useNow())} />
+        <Pill {...eventPill(event, now)} />
       </Row>
       <Column gap="sm">
         <Detail icon="time-outline" text={eventHours(details)} />
@@ -70,7 +77,7 @@ export function EventCard({ details, event }: Props) {
             text={`Sign-ups until ${formatDateTime(closesAt, timezone)}`}
           />
         )}
-        <Detail icon="notifications-outline" text={describeReminders(reminders)} />
+        {!isOver && <Detail icon="notifications-outline" text={describeReminders(reminders)} />}
       </Column>
       <Divider />
       <Seats details={details} event={event} />

@@ -113,7 +113,7 @@ export function CarryOverFields({ form }: Props) {
   return (
     <Card>
       <SwitchField
-        label="Take over its address"
+        label="Take over its web address"
         hint="The earlier event's ads, links and printed QR codes will lead to this one."
         value={value.address}
         onChange={(address) => onChange({ ...value, address })}

@@ -47,7 +47,7 @@ export function EventMenu({ draft, event, actions: { isMine, cancel, remove } }:
               label: 'Cancel event',
               icon: 'close-circle-outline',
               isDestructive: true,
-              onPress: () => cancel.run(event),
+              onPress: cancel.run,
             },
           isMine &&
             !event?.lastPlace && {

@@ -14,11 +14,11 @@ const PAGE_NOTES: Record<PageStatus, string> = {
   draft: 'Add questions, photos and more. It goes live with the event.',
   published: 'Add questions, photos and more.',
   edited: 'It has changes that are not published yet.',
-  unpublished: 'Its address now leads to a later event.',
+  unpublished: 'Its web address now leads to a later event.',
 };
 
 function inheritanceOf({ carryOver }: EventContent): string {
-  return [carryOver?.address && 'address', carryOver?.sequences && 'sequences']
+  return [carryOver?.address && 'web address', carryOver?.sequences && 'sequences']
     .filter(Boolean)
     .join(' and ');
 }

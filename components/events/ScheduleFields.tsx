@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { Card, DateTimeField, SelectField, SwitchField } from '@/components/ui';
 import { zoneChoices } from '@/domain/core/places';
-import { inZone, startingAt, type Schedule } from '@/domain/events/content';
+import { inZone, startingAt, type Schedule } from '@/domain/events/schedule';
 import type { EventForm } from '@/hooks/useEventForm';
 
 export function ScheduleFields({ form: { values, field } }: { form: EventForm }) {

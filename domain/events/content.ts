@@ -1,6 +1,8 @@
-import { addDays, DAY, dayOf, formatIn, HOUR, instantAt, type Instant } from '@/domain/core/time';
+import { MAX_SLUG_LENGTH, slugify } from '@/domain/core/text';
+import { DAY, dayOf, HOUR, instantAt, type Instant } from '@/domain/core/time';
 
 import { DEFAULT_REMINDERS } from './reminders';
+import { daysLater, startingAt } from './schedule';
 import type { EventContent, EventDetails, EventDraft } from './types';
 import { eventPlace } from './wording';
 
@@ -26,23 +28,10 @@ export function newEventContent(timezone: string, now: Instant): EventContent {
   };
 }
 
-export type Schedule = Pick<EventDetails, 'startAt' | 'endAt' | 'closesAt'>;
-
-/** The end and the closing time keep their distance from a new start. */
-export function startingAt(schedule: Schedule, startAt: Instant): Schedule {
-  const shift = startAt - schedule.startAt;
-  const closesAt = schedule.closesAt === null ? null : schedule.closesAt + shift;
-  return { startAt, endAt: schedule.endAt + shift, closesAt };
-}
-
-/** The same dates and times on the clock, in another zone. */
-export function inZone(
-  { startAt, endAt, closesAt, timezone }: EventDetails,
-  zone: string,
-): Schedule {
-  const move = (time: Instant) =>
-    instantAt(dayOf(time, timezone), zone, formatIn(time, timezone, 'HH:mm'));
-  return { startAt: move(startAt), endAt: move(endAt), closesAt: closesAt && move(closesAt) };
+/** A long title ends at a whole word. */
+export function eventSlugOf(title: string): string {
+  const slug = slugify(title) || 'event';
+  return slug.length < MAX_SLUG_LENGTH ? slug : slug.replace(/-[^-]*$/, '');
 }
 
 /** The same event, on the same weekday and at the same hour in a week that is still to come. */
@@ -53,8 +42,7 @@ export function repeatOf(
   const { id, content, live } = draft;
   const { startAt, endAt, timezone } = content;
   const weeksLater = Math.max(1, Math.ceil((now + DAY - startAt) / WEEK));
-  const day = addDays(dayOf(startAt, timezone), weeksLater * 7);
-  const nextStart = instantAt(day, timezone, formatIn(startAt, timezone, 'HH:mm'));
+  const nextStart = daysLater(startAt, timezone, weeksLater * 7);
   return {
     ...content,
     ...startingAt(content, nextStart),

@@ -1,5 +1,6 @@
-import { DAY, HOUR, MINUTE, startOfNextDay, type Instant } from '@/domain/core/time';
+import { HOUR, MINUTE, startOfNextDay, type Instant } from '@/domain/core/time';
 
+import { daysLater } from './schedule';
 import type { EventDetails, ReminderKind } from './types';
 
 export const REMINDER_LABELS: Record<ReminderKind, string> = {
@@ -17,8 +18,8 @@ export const DEFAULT_REMINDERS: EventDetails['reminders'] = {
 
 type Start = Pick<EventDetails, 'startAt' | 'timezone'>;
 
-export function reminderDueAt(kind: ReminderKind, { startAt }: Start): Instant {
-  return startAt - (kind === 'day' ? DAY : HOUR);
+export function reminderDueAt(kind: ReminderKind, { startAt, timezone }: Start): Instant {
+  return kind === 'day' ? daysLater(startAt, timezone, -1) : startAt - HOUR;
 }
 
 /** From this moment on, "tomorrow" or "in an hour" would be wrong. */

@@ -81,8 +81,6 @@ export interface LiveEvent extends EventDetails {
   publishedAt: Instant;
 }
 
-export type Milestone = 'registered' | 'attended' | 'didNotAttend';
-
 export interface Registration extends AboutContact {
   id: string;
   eventId: string;
@@ -100,8 +98,8 @@ export interface Registration extends AboutContact {
   submissionId: string | null;
   searchKeys: string[];
   sortName: string;
-  /** What sequences have been told of, so that none starts twice. */
-  milestones: Milestone[];
+  /** Set while it is cancelled because its contact was deleted, so that Undo can bring it back. */
+  statusBeforeDeletion: 'going' | 'waiting' | null;
   /** Rises with every change of status that the guest is told of. */
   version: number;
   /** How many confirmations went since `since`. */

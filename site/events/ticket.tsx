@@ -111,7 +111,10 @@ function leaveLabel({ registration }: Ticket): string {
   return registration.status === 'waiting' ? 'Leave the waitlist' : 'Cancel my registration';
 }
 
-export function renderTicket(ticket: Ticket, aheadInLine: number): RenderedPage {
+export function renderTicket(
+  ticket: Ticket,
+  { aheadInLine, signUpUrl }: { aheadInLine: number; signUpUrl: string | null },
+): RenderedPage {
   const state = stateOf(ticket, aheadInLine);
   const page = renderNotice({
     business: ticket.business,
@@ -125,6 +128,11 @@ export function renderTicket(ticket: Ticket, aheadInLine: number): RenderedPage 
         </p>
         <Facts event={ticket.event} />
         {hasValidTicket(ticket) && <Admission {...ticket} />}
+        {signUpUrl && (
+          <a className="button quiet" href={signUpUrl}>
+            Register again
+          </a>
+        )}
         {mayCancel(ticket) && (
           <a className="leave" href={`${ticket.url}/cancel`}>
             {leaveLabel(ticket)}

@@ -4,10 +4,11 @@ import { describe, expect, test } from 'vitest';
 import { parseInput } from '@/domain/core/fields';
 import { DAY, formatDateTime, HOUR, instantAt } from '@/domain/core/time';
 import { parseTicketCode, searchDoorList, ticketCodeOf } from '@/domain/events/attendance';
-import { changeOfPlan, inZone, newEventContent, repeatOf } from '@/domain/events/content';
+import { changeOfPlan, eventSlugOf, newEventContent, repeatOf } from '@/domain/events/content';
 import { viewOfEvent } from '@/domain/events/eventView';
 import { afterConfirmation } from '@/domain/events/registration';
 import { reminderDueAt, reminderStaleAt } from '@/domain/events/reminders';
+import { inZone } from '@/domain/events/schedule';
 import { eventSchema } from '@/domain/events/schemas';
 import { availabilityOf, NO_GUESTS, recount, seatsTaken } from '@/domain/events/seats';
 import { REMINDER_KINDS, type LiveEvent } from '@/domain/events/types';
@@ -97,6 +98,15 @@ test('every reminder has some time in which to go, and it ends by the start', ()
   );
 });
 
+test.each([
+  ['2030-11-03', '23:30', '2030-11-02'],
+  ['2030-03-11', '00:30', '2030-03-10'],
+])('across a change of clocks, "tomorrow" for %s %s is said on %s', (day, clock, dayBefore) => {
+  const start = { startAt: instantAt(day, ZONE, clock), timezone: ZONE };
+
+  expect(reminderDueAt('day', start)).toBe(instantAt(dayBefore, ZONE, clock));
+});
+
 test('a guest who has had enough confirmations can have one again a day later', () => {
   const enough = { since: NOW, count: 3 };
 
@@ -124,6 +134,17 @@ describe('editing', () => {
     const typed = { ...content, format: 'inPerson', venue: 'Town hall', joinUrl: 'zoom' };
 
     expect(parseInput(eventSchema, typed).joinUrl).toBeNull();
+  });
+
+  test.each([
+    ['Open day', 'open-day'],
+    [
+      'Winter wreaths and mulled cider for absolute beginners everywhere',
+      'winter-wreaths-and-mulled-cider-for-absolute-beginners',
+    ],
+    ['🌹', 'event'],
+  ])('"%s" gets the address %s', (title, slug) => {
+    expect(eventSlugOf(title)).toBe(slug);
   });
 
   test('choosing another zone keeps the times on the clock', () => {

@@ -1,13 +1,16 @@
 import { describe, expect, test } from 'vitest';
 
 import { JOIN_URL, publishEvent } from '@/dev/server/events';
+import { publishSequence } from '@/dev/server/sequences';
 import { HOUR, MINUTE } from '@/domain/core/time';
+import type { EventContent } from '@/domain/events/types';
 
-import { addFollowUp, startEvent, type TestEvent } from '../support/events';
+import { addFollowUp, emailOf, startEvent, type TestEvent } from '../support/events';
+import { email, text } from '../support/sequences';
 
-async function startAtTheDoor(...options: Parameters<typeof startEvent>) {
-  const event = await startEvent(...options);
-  await event.signUpInOrder('Ann', 'Ben');
+async function startAtTheDoor(guests = ['Ann'], details?: Partial<EventContent>) {
+  const event = await startEvent(details);
+  await event.signUpInOrder(...guests);
   event.world.clock.set(event.startAt);
   return event;
 }
@@ -39,7 +42,7 @@ describe('the door', () => {
     const scans = await Promise.all([event.scan('Ann'), event.scan('Ann', event.business.owner)]);
 
     expect(scans.map(({ verdict }) => verdict).sort()).toEqual(['alreadyIn', 'welcome']);
-    expect(await event.counts()).toMatchObject({ attended: 1, going: 1 });
+    expect(await event.counts()).toMatchObject({ attended: 1, going: 0 });
   });
 
   test("another event's ticket checks nobody in", async () => {
@@ -90,14 +93,13 @@ describe('the door', () => {
     const { business, eventId } = event;
 
     await business.member.call('addWalkIn', { eventId, name: 'Cai', email: 'cai@example.com' });
-    await event.world.deliver();
 
     expect(await event.statusOf('Cai')).toBe('attended');
-    expect(event.subjectsTo('Cai')).toEqual([]);
+    expect(await event.subjectsQueuedFor('Cai')).toEqual([]);
   });
 
   test('a walk-in is refused when every seat is taken', async () => {
-    const { business, eventId } = await startAtTheDoor({ capacity: 2 });
+    const { business, eventId } = await startAtTheDoor(['Ann'], { capacity: 1 });
 
     const adding = business.member.call('addWalkIn', {
       eventId,
@@ -106,6 +108,17 @@ describe('the door', () => {
     });
 
     await expect(adding).rejects.toThrow('Event full');
+  });
+
+  test('someone who came off the waitlist can be recorded afterwards, given a seat', async () => {
+    const event = await startAtTheDoor(['Ann', 'Ben'], { capacity: 1, hasWaitlist: true });
+    const { eventId, contactId } = await event.guest('Ben');
+    event.world.clock.set(event.endAt);
+    await event.change({ capacity: 2 });
+
+    await event.business.member.call('addGuest', { eventId, contactId });
+
+    expect(await event.statusOf('Ben')).toBe('attended');
   });
 });
 
@@ -119,7 +132,7 @@ describe('joining online', () => {
   });
 
   test('someone on the waitlist does not get the link', async () => {
-    const event = await startAtTheDoor({ capacity: 1, hasWaitlist: true });
+    const event = await startAtTheDoor(['Ann', 'Ben'], { capacity: 1, hasWaitlist: true });
 
     expect((await join(event, 'Ben')).headers.get('location')).toBe(await event.ticketOf('Ben'));
   });
@@ -135,7 +148,7 @@ describe('joining online', () => {
   });
 
   test("one guest's link cannot be turned into another's", async () => {
-    const event = await startAtTheDoor();
+    const event = await startAtTheDoor(['Ann', 'Ben']);
     const [ann, ben] = await Promise.all([event.guest('Ann'), event.guest('Ben')]);
 
     const response = await event.world.fetch((await event.ticketOf('Ann')).replace(ann.id, ben.id));
@@ -146,7 +159,8 @@ describe('joining online', () => {
 
 describe('the follow-up', () => {
   test('those who came and those who did not get different ones', async () => {
-    const event = await startAtTheDoor();
+    const event = await startAtTheDoor(['Ann', 'Ben']);
+    await event.world.deliver();
     await addFollowUp(event, 'attended', 'Thanks for coming to {{event_title}}');
     await addFollowUp(event, 'didNotAttend', 'We missed you');
     await event.scan('Ann');
@@ -162,16 +176,16 @@ describe('the follow-up', () => {
     const event = await startAtTheDoor();
     await addFollowUp(event, 'didNotAttend', 'We missed you');
 
-    await event.runJobsAt(event.endAt + 48 * HOUR);
+    await event.runChoresAt(event.endAt + 48 * HOUR);
 
-    expect(event.subjectsTo('Ben')).not.toContain('We missed you');
+    expect(await event.business.list('enrollments')).toEqual([]);
   });
 
   test('the organiser is prompted once when the event ends', async () => {
     const event = await startAtTheDoor();
 
-    await event.runJobsAt(event.endAt);
-    await event.runJobsAt(event.endAt + MINUTE);
+    await event.sendDueAt(event.endAt);
+    await event.sendDueAt(event.endAt + MINUTE);
 
     expect(event.subjectsTo('Owner')).toEqual(['Who came to Open day?']);
   });
@@ -183,6 +197,36 @@ describe('the follow-up', () => {
     for (const isPresent of [true, false, true]) await setPresent(event, 'Ann', isPresent);
 
     expect(await event.business.list('enrollments')).toHaveLength(1);
+  });
+
+  test('a late check-in stops the one for no-shows, even after an earlier one was undone', async () => {
+    const event = await startAtTheDoor();
+    const { business, eventId } = event;
+    await publishSequence(business, {
+      steps: [email('missed', 2)],
+      triggers: [{ kind: 'didNotAttend', eventId }],
+    });
+    for (const isPresent of [true, false]) await setPresent(event, 'Ann', isPresent);
+    await finish(event);
+
+    await setPresent(event, 'Ann', true);
+
+    expect(await business.list('enrollments')).toMatchObject([{ status: 'stopped' }]);
+  });
+
+  test("consent that was given beside another number sends no text to the contact's own", async () => {
+    const event = await startAtTheDoor([]);
+    const { business, eventId } = event;
+    const { phone } = await business.addContact({ email: emailOf('Ann') });
+    await publishSequence(business, {
+      steps: [text('Thanks')],
+      triggers: [{ kind: 'attended', eventId }],
+    });
+    await event.signUp('Ann', { phone: '+14155550132', smsConsent: 'on' });
+
+    await event.scan('Ann');
+
+    expect(await business.list('messages', { address: phone })).toEqual([]);
   });
 
   test('attendance cannot be finished before the start', async () => {

@@ -3,7 +3,6 @@ import { describe, expect, test } from 'vitest';
 import { JOIN_URL, publishEvent } from '@/dev/server/events';
 import { DAY, HOUR, instantAt, MINUTE } from '@/domain/core/time';
 import { DEFAULT_REMINDERS } from '@/domain/events/reminders';
-import { runEventChores } from '@/functions/src/events/chores/run';
 import { ticketUrlOf } from '@/functions/src/events/ticketLinks';
 
 import { emailOf, parseCalendar, startEvent } from '../support/events';
@@ -16,7 +15,8 @@ const HOUR_REMINDER = 'In an hour: Open day';
 
 async function startWithAnn(...options: Parameters<typeof startEvent>) {
   const event = await startEvent(...options);
-  await event.signUpInOrder('Ann');
+  await event.signUp('Ann');
+  await event.world.deliver();
   return event;
 }
 
@@ -38,8 +38,21 @@ describe('confirmations', () => {
     expect(await event.business.list('messages', { channel: 'sms' })).toEqual([]);
   });
 
+  test('a form that asks for no phone keeps the consent that the contact gave before', async () => {
+    const fields = { name: 'required', email: 'required', phone: 'off' } as const;
+    const event = await startEvent({}, { fields });
+    const contact = await event.business.addContact({ email: emailOf('Ann'), phone: PHONE });
+    await event.business.put('contacts', { ...contact, smsConsent: 'given' });
+
+    await event.signUp('Ann');
+
+    expect(await event.business.list('messages', { address: PHONE })).toHaveLength(1);
+  });
+
   test('no message and no calendar file holds the join link', async () => {
-    const event = await startWithAnn();
+    const event = await startEvent();
+
+    await event.signUp('Ann');
 
     expect(JSON.stringify(await event.business.list('messages'))).not.toContain(JOIN_URL);
   });
@@ -106,7 +119,8 @@ describe('reminders', () => {
     const event = await startWithAnn();
 
     for (const lead of [DAY, HOUR]) {
-      await Promise.all([1, 2, 3].map(() => event.runJobsAt(event.startAt - lead)));
+      event.world.clock.set(event.startAt - lead);
+      await Promise.all([event.world.runMinuteJobs(), event.world.runMinuteJobs()]);
     }
 
     expect(event.subjectsTo('Ann')).toEqual([CONFIRMATION, DAY_REMINDER, HOUR_REMINDER]);
@@ -116,7 +130,7 @@ describe('reminders', () => {
     const day = { isOn: true, message: 'Bring gloves, {{first_name}}!' };
     const event = await startWithAnn({ reminders: { ...DEFAULT_REMINDERS, day } });
 
-    await event.runJobsAt(event.startAt - DAY);
+    await event.sendDueAt(event.startAt - DAY);
 
     const { text } = event.world.lastSentTo(emailOf('Ann'));
     expect(text).toContain('Bring gloves, Ann!');
@@ -124,12 +138,13 @@ describe('reminders', () => {
   });
 
   test('one that is switched off does not go', async () => {
-    const event = await startWithAnn();
+    const event = await startEvent();
+    await event.signUp('Ann');
     await event.change({ reminders: { ...DEFAULT_REMINDERS, day: { isOn: false, message: '' } } });
 
-    await event.runJobsAt(event.startAt - DAY);
+    await event.runChoresAt(event.startAt - DAY);
 
-    expect(event.subjectsTo('Ann')).toEqual([CONFIRMATION]);
+    expect(await event.subjectsQueuedFor('Ann')).toEqual([CONFIRMATION]);
   });
 
   test('one that was already past at sign-up does not go', async () => {
@@ -137,25 +152,25 @@ describe('reminders', () => {
     event.world.clock.set(event.startAt - DAY + MINUTE);
     await event.signUp('Ann');
 
-    await event.world.runMinuteJobs();
+    await event.runChoresAt(event.world.clock.now());
 
-    expect(event.subjectsTo('Ann')).toEqual([CONFIRMATION]);
+    expect(await event.subjectsQueuedFor('Ann')).toEqual([CONFIRMATION]);
   });
 
   test('none goes late after the jobs were down', async () => {
-    const event = await startWithAnn();
+    const event = await startEvent();
+    await event.signUp('Ann');
 
-    await event.runJobsAt(event.startAt - 10 * MINUTE);
+    await event.runChoresAt(event.startAt - 10 * MINUTE);
 
-    expect(event.subjectsTo('Ann')).toEqual([CONFIRMATION]);
+    expect(await event.subjectsQueuedFor('Ann')).toEqual([CONFIRMATION]);
   });
 
   test('one that sat in the queue until it was wrong is not sent', async () => {
     const event = await startWithAnn();
-    event.world.clock.set(event.startAt - HOUR);
-    await runEventChores(event.world.server);
+    await event.runChoresAt(event.startAt - HOUR);
 
-    await event.runJobsAt(event.startAt);
+    await event.sendDueAt(event.startAt);
 
     expect(await event.business.list('messages', { subject: HOUR_REMINDER })).toMatchObject([
       { status: 'failed', reason: 'It was too late to send this' },
@@ -164,8 +179,7 @@ describe('reminders', () => {
 
   test('a queued one is not sent once the event has moved', async () => {
     const event = await startWithAnn();
-    event.world.clock.set(event.startAt - HOUR);
-    await runEventChores(event.world.server);
+    await event.runChoresAt(event.startAt - HOUR);
 
     await event.change({ startAt: event.startAt + 2 * DAY, endAt: event.endAt + 2 * DAY });
     await event.world.deliver();
@@ -177,10 +191,10 @@ describe('reminders', () => {
     const event = await startWithAnn();
     await event.change({ startAt: event.startAt + 2 * DAY, endAt: event.endAt + 2 * DAY });
 
-    await event.runJobsAt(event.startAt - DAY);
+    await event.sendDueAt(event.startAt - DAY);
     expect(event.subjectsTo('Ann')).not.toContain(DAY_REMINDER);
 
-    await event.runJobsAt(event.startAt + DAY);
+    await event.sendDueAt(event.startAt + DAY);
     expect(event.subjectsTo('Ann')).toContain(DAY_REMINDER);
   });
 
@@ -188,7 +202,7 @@ describe('reminders', () => {
     const event = await startWithAnn();
 
     await event.business.owner.call('cancelEvent', { eventId: event.eventId });
-    await event.runJobsAt(event.startAt - DAY);
+    await event.sendDueAt(event.startAt - DAY);
 
     expect(event.subjectsTo('Ann')).toEqual([CONFIRMATION, 'Cancelled: Open day']);
   });
@@ -199,7 +213,7 @@ describe('reminders', () => {
     for (let round = 0; round < 12; round += 1) await event.signUp('Ann');
     await event.world.deliver();
 
-    await event.runJobsAt(event.startAt - HOUR);
+    await event.sendDueAt(event.startAt - HOUR);
 
     expect(event.subjectsTo('Ann')).toContain(HOUR_REMINDER);
   });
@@ -217,12 +231,12 @@ describe('changes of plan', () => {
   });
 
   test('a new description tells nobody', async () => {
-    const event = await startWithAnn();
+    const event = await startEvent();
+    await event.signUp('Ann');
 
     await event.change({ description: 'Now with cake' });
-    await event.world.runMinuteJobs();
 
-    expect(event.subjectsTo('Ann')).toEqual([CONFIRMATION]);
+    expect(await event.subjectsQueuedFor('Ann')).toEqual([CONFIRMATION]);
   });
 });
 
@@ -240,8 +254,7 @@ test('a message to a group reaches that group once, even if it is asked for twic
     });
 
   await Promise.all([send(), send()]);
-  await event.world.runMinuteJobs();
 
-  expect(event.subjectsTo('Ben').slice(1)).toEqual(['Hold on, Ben']);
-  expect(event.subjectsTo('Ann')).toEqual([CONFIRMATION]);
+  expect((await event.subjectsQueuedFor('Ben')).slice(1)).toEqual(['Hold on, Ben']);
+  expect(await event.subjectsQueuedFor('Ann')).toEqual([CONFIRMATION]);
 });

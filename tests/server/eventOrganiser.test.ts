@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { publishEvent, saveEvent } from '@/dev/server/events';
 import { DAY, HOUR } from '@/domain/core/time';
 import { repeatOf } from '@/domain/events/content';
-import { runEventChores } from '@/functions/src/events/chores/run';
+import { statusOf } from '@/domain/pages/status';
 
 import { addFollowUp, emailOf, startEvent, type TestEvent } from '../support/events';
 
@@ -21,6 +21,19 @@ async function publishRepeatOf({ world, business, eventId, endAt }: TestEvent) {
   return publishEvent(business, { ...repeat, title: 'Second open day' });
 }
 
+/** Copies one guest, which is far quicker than signing up a crowd. */
+async function fillGuestList({ world, business, signUp, guest }: TestEvent, length: number) {
+  await signUp('Ann');
+  const first = await guest('Ann');
+  const registrations = world.server.db.collection(`workspaces/${business.id}/registrations`);
+  const batch = world.server.db.batch();
+  for (let place = 2; place <= length; place += 1) {
+    const id = `guest${place}`;
+    batch.set(registrations.doc(id), { ...first, id, place, email: emailOf(id) });
+  }
+  await batch.commit();
+}
+
 describe('publishing', () => {
   test('edits stay in the draft until they are published', async () => {
     const event = await startEvent();
@@ -30,6 +43,17 @@ describe('publishing', () => {
 
     await event.change({});
     expect(await event.pageText()).toContain('Town hall');
+  });
+
+  test('a new title renames the page, which stays published at its address', async () => {
+    const { business, eventId, change, signUp } = await startEvent();
+
+    await change({ title: 'Open house' });
+    await signUp('Ann');
+
+    const page = await business.get('pages', eventId);
+    expect([page.content.title, statusOf(page)]).toEqual(['Open house', 'published']);
+    expect(await business.list('contacts')).toMatchObject([{ source: 'Open house' }]);
   });
 
   test('an event cannot be moved into the past', async () => {
@@ -82,9 +106,9 @@ describe('a duplicate of a past event', () => {
     await addFollowUp(event, 'registered', 'Get ready for {{event_title}}');
     await publishRepeatOf(event);
 
-    await event.signUpInOrder('Ann');
+    await event.signUp('Ann');
 
-    expect(event.subjectsTo('Ann')).toContain('Get ready for Second open day');
+    expect(await event.subjectsQueuedFor('Ann')).toContain('Get ready for Second open day');
   });
 });
 
@@ -117,9 +141,9 @@ describe('the guest list', () => {
     const { contactId } = await event.guest('Ann');
 
     await event.business.addContact({ contactId, name: 'Anne', email: emailOf('Anne') });
-    await event.runJobsAt(event.startAt - DAY);
+    await event.runChoresAt(event.startAt - DAY);
 
-    expect(event.subjectsTo('Anne')).toEqual(['Tomorrow: Open day']);
+    expect(await event.subjectsQueuedFor('Anne')).toEqual(['Tomorrow: Open day']);
   });
 
   test('merging two guests frees one seat, and the survivor stays registered', async () => {
@@ -150,15 +174,14 @@ describe('the guest list', () => {
     await event.world.runHourlyJobs();
 
     expect(await event.business.list('registrations')).toEqual([]);
-    expect(await event.counts()).toMatchObject({ going: 0 });
+    expect(await event.counts()).toMatchObject({ going: 0, cancelled: 0 });
   });
 
   test('a mailing reaches everyone on a list that takes several commits', async () => {
     const event = await startEvent();
-    await Promise.all(Array.from({ length: 105 }, (_, n) => event.signUp(`Guest${n}`)));
-    event.world.clock.set(event.startAt - DAY);
+    await fillGuestList(event, 105);
 
-    await runEventChores(event.world.server);
+    await event.runChoresAt(event.startAt - DAY);
 
     const reminders = await event.business.list('messages', { subject: 'Tomorrow: Open day' });
     expect(new Set(reminders.map(({ address }) => address)).size).toBe(105);

@@ -1,10 +1,10 @@
 import { describe, expect, test } from 'vitest';
 
 import { JOIN_URL } from '@/dev/server/events';
-import { HOUR } from '@/domain/core/time';
+import { HOUR, MINUTE } from '@/domain/core/time';
 import { DAILY_CONFIRMATIONS } from '@/domain/events/registration';
 
-import { emailOf, startEvent } from '../support/events';
+import { emailOf, startEvent, type TestEvent } from '../support/events';
 
 const PHONE = '+14155550132';
 const WITH_WAITLIST = { capacity: 1, hasWaitlist: true };
@@ -86,11 +86,10 @@ describe('signing up again', () => {
     const event = await startEvent({ capacity: 1 });
 
     const responses = await Promise.all(Array.from({ length: 10 }, () => event.signUp('Ann')));
-    await event.world.deliver();
 
     expect(responses.map(({ status }) => status)).toEqual(Array(10).fill(303));
     expect(await event.counts()).toMatchObject({ going: 1 });
-    expect(event.subjectsTo('Ann')).toHaveLength(DAILY_CONFIRMATIONS);
+    expect(await event.subjectsQueuedFor('Ann')).toHaveLength(DAILY_CONFIRMATIONS);
   });
 
   test('the confirmation goes again to where the first went, and nowhere else', async () => {
@@ -115,6 +114,36 @@ describe('signing up again', () => {
   });
 });
 
+describe('a deleted contact', () => {
+  async function deleteContactOf({ business, guest }: TestEvent, name: string) {
+    const { contactId } = await guest(name);
+    await business.owner.call('deleteContact', { contactId });
+    return { undo: () => business.owner.call('restoreContact', { contactId }) };
+  }
+
+  test('gives up their seat to the one who waits, and a late Undo does not take it back', async () => {
+    const event = await startEvent(WITH_WAITLIST);
+    await event.signUpInOrder('Ann', 'Ben');
+
+    const { undo } = await deleteContactOf(event, 'Ann');
+    await event.runChoresAt(event.world.clock.now() + MINUTE);
+    await undo();
+
+    expect(await Promise.all(['Ann', 'Ben'].map(event.statusOf))).toEqual(['cancelled', 'going']);
+  });
+
+  test('has their seat again after a prompt Undo', async () => {
+    const event = await startEvent(WITH_WAITLIST);
+    await event.signUpInOrder('Ann', 'Ben');
+
+    const { undo } = await deleteContactOf(event, 'Ann');
+    await event.runChoresAt(event.world.clock.now());
+    await undo();
+
+    expect(await Promise.all(['Ann', 'Ben'].map(event.statusOf))).toEqual(['going', 'waiting']);
+  });
+});
+
 describe('the waitlist', () => {
   test('when the first of two who wait is promoted and then cancels, the second is promoted', async () => {
     const event = await startEvent(WITH_WAITLIST);
@@ -135,9 +164,8 @@ describe('the waitlist', () => {
     await event.signUpInOrder('Ann', 'Ben');
 
     await event.cancel('Ann');
-    await event.world.deliver();
 
-    expect(event.subjectsTo('Ben')).toEqual([
+    expect(await event.subjectsQueuedFor('Ben')).toEqual([
       "You're on the waitlist: Open day",
       'A seat is yours: Open day',
     ]);

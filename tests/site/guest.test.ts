@@ -69,7 +69,7 @@ test('a guest joins the waitlist, and their ticket shows the seat once it is the
 
   await fillForm(page, event, 'Cai');
   await press(page, 'Join the waitlist');
-  await openTicketFromEmail(page, event, 'Cai');
+  await page.goto(await event.ticketOf('Cai'));
   expect(await textOf(page)).toContain('1 person is ahead of you');
 
   await event.change({ capacity: 3 });
@@ -77,17 +77,19 @@ test('a guest joins the waitlist, and their ticket shows the seat once it is the
   expect(await textOf(page)).toContain("You're going");
 });
 
-test('a guest cancels from their ticket, after being asked', async () => {
+test('a guest cancels from their ticket after being asked, and is shown the way back', async () => {
   const event = await startEvent();
   await event.signUp('Ann');
   const page = await openBrowserPage();
-  await openTicketFromEmail(page, event, 'Ann');
+  await page.goto(await event.ticketOf('Ann'));
 
   await press(page, 'Cancel my registration');
   expect(await textOf(page)).toContain('Give up your seat?');
   await press(page, 'Cancel my registration');
 
   expect(await textOf(page)).toContain('Your registration is cancelled');
+  const wayBack = page.getByRole('link', { name: 'Register again' });
+  expect(await wayBack.getAttribute('href')).toBe(event.url);
 });
 
 test('just before the start, Join leads to the meeting and marks the guest as attended', async () => {
@@ -97,7 +99,7 @@ test('just before the start, Join leads to the meeting and marks the guest as at
   await event.change({ joinUrl });
   await event.signUp('Ann');
   const page = await openBrowserPage();
-  await openTicketFromEmail(page, event, 'Ann');
+  await page.goto(await event.ticketOf('Ann'));
   event.world.clock.set(event.startAt - 5 * MINUTE);
 
   await press(page, 'Join');

@@ -5,6 +5,7 @@ import { publishSequence } from '@/dev/server/sequences';
 import type { EventContent } from '@/domain/events/types';
 import type { FormBlock } from '@/domain/pages/types';
 import type { EventTriggerKind } from '@/domain/sequences/types';
+import { runEventChores } from '@/functions/src/events/chores/run';
 import { ticketUrlOf } from '@/functions/src/events/ticketLinks';
 
 import { email } from './sequences';
@@ -47,6 +48,11 @@ export async function startEvent(details: Partial<EventContent> = {}, form?: Par
   const ticketOf = async (name: string) =>
     ticketUrlOf(await business.tenant(), (await guest(name)).id);
 
+  async function runChoresAt(time: number) {
+    world.clock.set(time);
+    await runEventChores(world.server);
+  }
+
   return {
     ...event,
     world,
@@ -56,13 +62,17 @@ export async function startEvent(details: Partial<EventContent> = {}, form?: Par
     ticketOf,
     async signUpInOrder(...names: string[]) {
       for (const name of names) await signUp(name);
-      await world.deliver();
     },
     cancel: async (name: string) => world.postForm(`${await ticketOf(name)}/cancel`),
     statusOf: async (name: string) => (await guest(name)).status,
     counts: async () => (await business.get('liveEvents', eventId)).counts,
     pageText: async () => (await world.fetch(event.url)).text(),
     subjectsTo: (name: string) => world.sentTo(emailOf(name)).map(({ subject }) => subject),
+    /** Quicker than delivering, for a test that is not about sending. */
+    async subjectsQueuedFor(name: string) {
+      const messages = await business.list('messages', { address: emailOf(name) });
+      return messages.map(({ subject }) => subject);
+    },
     async scan(name: string, by = business.member) {
       const registrationId = (await guest(name)).id;
       return by.call('scanTicket', { eventId, registrationId, at: world.clock.now() });
@@ -71,9 +81,10 @@ export async function startEvent(details: Partial<EventContent> = {}, form?: Par
       await saveEvent(business, eventId, edits);
       await business.owner.call('publishEvent', { eventId });
     },
-    async runJobsAt(time: number) {
-      world.clock.set(time);
-      await world.runMinuteJobs();
+    runChoresAt,
+    async sendDueAt(time: number) {
+      await runChoresAt(time);
+      await world.deliver();
     },
     async calendarsOf(name: string) {
       await world.deliver();

@@ -5,17 +5,12 @@ import type { GuestStatus, Registration } from '@/domain/events/types';
 
 import { Changes, retryOnConflict } from '../core/changes';
 import { withCounter } from '../core/counter';
-import { collection, doc, exists, read } from '../core/documents';
-import { readAbout } from '../core/readAbout';
+import { doc, exists, read } from '../core/documents';
 import type { Tenant } from '../core/server';
-
 import { scheduleChore } from './chores/schedule';
+import { registrationsOfContact } from './records';
 
 const BEST_FIRST: GuestStatus[] = ['attended', 'going', 'noShow', 'waiting', 'cancelled'];
-
-async function registrationsOfContact(tenant: Tenant, contactId: string) {
-  return (await readAbout(collection(tenant, 'registrations'), contactId)).map((one) => one.data());
-}
 
 function eraseRegistration(tenant: Tenant, { id, eventId }: Registration) {
   return retryOnConflict(async () => {

@@ -29,7 +29,7 @@ function detailsOf({ name, email, phone, textConsent, answers }: Entry, contact:
     guestName: withoutLinks(name),
     email: email ?? contact.email,
     phone: phone ?? contact.phone,
-    allowsTexts: textConsent?.isGiven ?? false,
+    allowsTexts: textConsent?.isGiven ?? contact.smsConsent === 'given',
     answers,
     submissionId: randomUUID(),
   } satisfies GuestDetails;

@@ -2,7 +2,7 @@ import type { InputOf } from '@/domain/callables';
 import type { Contact } from '@/domain/contacts/types';
 import { Refusal } from '@/domain/core/refusal';
 import { detailsOfContact } from '@/domain/events/registration';
-import { emptySeats, EVENT_FULL, isOn, seatsForNewcomers } from '@/domain/events/seats';
+import { emptySeats, EVENT_FULL, holdsSeat, isOn, seatsForNewcomers } from '@/domain/events/seats';
 import type { LiveEvent } from '@/domain/events/types';
 import { NO_BUSINESS_NUMBER } from '@/domain/messages/reachability';
 
@@ -12,10 +12,10 @@ import { doc, read, readExisting } from '../core/documents';
 import type { Caller } from '../core/server';
 import { admitContact } from '../intake/admitContact';
 import { connected } from '../providers/providerError';
-import { checkIn } from './attendance';
 import { cancelRegistration } from './cancelRegistration';
 import { startChore } from './chores/run';
 import { choreDoc, newChore, type Task } from './chores/schedule';
+import { moveGuest } from './moveGuest';
 import { readLiveEvent, readUncancelledEvent } from './records';
 import { register, type Application } from './register';
 import { ticketUrlOf } from './ticketLinks';
@@ -30,19 +30,26 @@ async function addByHand(
   const how = `Added by ${caller.member.displayName}`;
   const details = detailsOfContact(contact);
   const registered = await register(caller, event, { contact, details, statusIn, how });
-  if (!registered) throw new Refusal('resource-exhausted', EVENT_FULL);
-  return registered;
+  if (registered) return registered;
+  throw new Refusal('resource-exhausted', `${EVENT_FULL}. Cancel a guest, or raise the capacity`);
 }
 
 async function addAsPresent(caller: Caller, event: LiveEvent, contact: Contact) {
-  const { registration } = await addByHand(caller, event, contact, (current) => {
-    const seats = isOn(current, caller.now()) ? seatsForNewcomers(current) : emptySeats(current);
-    return seats > 0 ? 'attended' : null;
+  const hasRoom = (current: LiveEvent) =>
+    (isOn(current, caller.now()) ? seatsForNewcomers(current) : emptySeats(current)) > 0;
+  const { registration } = await addByHand(caller, event, contact, (current) =>
+    hasRoom(current) ? 'attended' : null,
+  );
+  const { before, hasMoved } = await moveGuest(caller, registration.id, {
+    from: ['going', 'noShow', 'waiting'],
+    to: 'attended',
+    onlyIf: (current, { status }) => holdsSeat(status) || hasRoom(current),
+    patch: { attendedAt: caller.now() },
+    entry: { verb: 'Attended', detail: `Checked in by ${caller.member.displayName}` },
   });
-  if (registration.status === 'waiting') {
+  if (!hasMoved && before.status === 'waiting') {
     throw new Refusal('resource-exhausted', `${EVENT_FULL}. ${contact.name} is on the waitlist`);
   }
-  await checkIn(caller, registration.id, `Checked in by ${caller.member.displayName}`);
 }
 
 export async function addWalkIn(caller: Caller, { eventId, ...person }: InputOf<'addWalkIn'>) {

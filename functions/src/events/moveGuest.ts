@@ -1,15 +1,15 @@
+import type { Instant } from '@/domain/core/time';
 import type { Notice } from '@/domain/events/notices';
-import { holdsSeat, recount } from '@/domain/events/seats';
+import { emptySeats, holdsSeat, recount } from '@/domain/events/seats';
 import type { GuestStatus, LiveEvent, Registration } from '@/domain/events/types';
 
 import { Changes, retryOnConflict } from '../core/changes';
 import { withCounter } from '../core/counter';
 import { doc, readExisting, type Found } from '../core/documents';
 import type { Tenant } from '../core/server';
-
 import { scheduleChore } from './chores/schedule';
 import { tellGuest } from './guestMessages';
-import { logGuestActivity, signalStatus, type TimelineEntry } from './milestones';
+import { logGuestActivity, signalStatus, type TimelineEntry } from './statusEffects';
 
 export interface Move {
   /** A guest with any other status stays as they are, which makes a repeated move harmless. */
@@ -20,6 +20,8 @@ export interface Move {
   patch?: Partial<Registration>;
   entry: TimelineEntry;
   notice?: (event: LiveEvent, before: Registration) => Notice;
+  /** When a freed seat may go to the first who is waiting, if not at once. */
+  refillAt?: Instant;
 }
 
 async function commitMove(tenant: Tenant, seen: Found<Registration>, move: Move): Promise<boolean> {
@@ -28,21 +30,22 @@ async function commitMove(tenant: Tenant, seen: Found<Registration>, move: Move)
   const version = before.version + (move.notice ? 1 : 0);
   const guest = { contact, registration: { ...before, ...move.patch, status: move.to, version } };
   const prepared = new Changes();
-  const milestones = await signalStatus(tenant, prepared, guest);
+  const undoesCheckIn = before.status === 'attended' && move.to === 'going';
+  if (!undoesCheckIn) await signalStatus(tenant, prepared, guest);
 
   return withCounter(tenant, doc(tenant, 'liveEvents', before.eventId), (event) => {
     if (!event || move.onlyIf?.(event, before) === false) return { result: false };
     const changes = new Changes();
     changes.include(prepared);
-    changes.updateSeen(seen, { ...move.patch, status: move.to, version, milestones });
+    changes.updateSeen(seen, { ...move.patch, status: move.to, version });
     const notice = move.notice?.(event, before);
     if (notice) tellGuest(tenant, changes, { event, guest, notice, cause: 'status' });
     logGuestActivity(tenant, changes, { event, contactId: contact.id }, move.entry);
-    if (holdsSeat(before.status) && !holdsSeat(move.to) && event.counts.waiting > 0) {
-      scheduleChore(tenant, changes, event.id, { kind: 'fillSeats' });
+    const after = { ...event, counts: recount(event.counts, before.status, move.to) };
+    if (!holdsSeat(move.to) && after.counts.waiting > 0 && emptySeats(after) > 0) {
+      scheduleChore(tenant, changes, event.id, { kind: 'fillSeats' }, move.refillAt);
     }
-    const counts = recount(event.counts, before.status, move.to);
-    return { result: true, counts: { ...event, counts }, changes };
+    return { result: true, counts: after, changes };
   });
 }
 

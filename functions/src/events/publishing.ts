@@ -17,6 +17,7 @@ import { carrySequencesOver } from '../sequences/carryOver';
 import { startChore } from './chores/run';
 import { scheduleChore, scheduleReminders, type Task } from './chores/schedule';
 import { readLiveEvent } from './records';
+import { renamePage } from './renamePage';
 
 function refuse(message: string, field?: string): never {
   throw new Refusal('failed-precondition', message, field ? { field } : {});
@@ -58,6 +59,9 @@ async function stageEvent(caller: Caller, changes: Changes, id: string, details:
   if (before) checkChanges(before, details);
   const event = before ? { ...before, ...details } : firstPublication(caller, id, details);
 
+  if (before && before.title !== event.title) {
+    await renamePage(caller, changes, before, event.title);
+  }
   if (hasNewTimes(before, details)) {
     if (event.endAt <= caller.now()) refuse('Choose a time that is still to come', 'startAt');
     event.isPast = false;
@@ -83,12 +87,12 @@ async function addressGiver(caller: Caller, carryOver: CarryOver | null) {
     readData(doc(caller, 'pages', carryOver.eventId)),
     readData(doc(caller, 'liveEvents', carryOver.eventId)),
   ]);
-  const advice = 'Edit this event, and switch off “Take over its address”';
+  const advice = 'Edit this event, and switch off “Take over its web address”';
   if (!event || !page?.live?.isPublished) {
-    refuse(`The earlier event no longer has an address. ${advice}`);
+    refuse(`The earlier event no longer has a web address. ${advice}`);
   }
   if (isOn(event, caller.now()) && page.ownerId !== caller.member.id) {
-    refuse(`${event.title} is still using its address. ${advice}`);
+    refuse(`${event.title} is still using its web address. ${advice}`);
   }
   return event.id;
 }

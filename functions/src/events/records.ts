@@ -3,6 +3,7 @@ import { Refusal } from '@/domain/core/refusal';
 import type { GuestStatus, Registration } from '@/domain/events/types';
 
 import { collection, doc, exists, read, readData } from '../core/documents';
+import { readAbout } from '../core/readAbout';
 import type { Tenant } from '../core/server';
 
 export interface Guest {
@@ -27,6 +28,10 @@ export async function readUncancelledEvent(tenant: Tenant, eventId: string) {
 
 export function registrationsOf(tenant: Tenant, eventId: string) {
   return collection(tenant, 'registrations').where('eventId', '==', eventId);
+}
+
+export async function registrationsOfContact(tenant: Tenant, contactId: string) {
+  return (await readAbout(collection(tenant, 'registrations'), contactId)).map((one) => one.data());
 }
 
 /** These groups of guests, in the order in which they signed up. */

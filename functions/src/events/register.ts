@@ -10,10 +10,9 @@ import { collection, doc, read, readExisting, type Seen } from '../core/document
 import { readAbout } from '../core/readAbout';
 import type { Tenant } from '../core/server';
 import { idFrom } from '../core/tokens';
-
 import type { Signal } from '../sequences/signals';
 import { tellGuest } from './guestMessages';
-import { logGuestActivity, signalStatus } from './milestones';
+import { logGuestActivity, signalStatus } from './statusEffects';
 import { readLiveEvent, type Guest } from './records';
 
 // Short, since it is part of a link that goes out in texts.
@@ -77,24 +76,19 @@ async function admit(
     id: seen.id,
     eventId,
     status,
-    milestones: cancelled?.milestones ?? [],
+    statusBeforeDeletion: null,
     version: cancelled ? cancelled.version + 1 : 0,
     confirmations: { since: now, count: 1 },
     registeredAt: now,
     seatedAt: holdsSeat(status) ? now : null,
     attendedAt: status === 'attended' ? now : null,
   };
-  const milestones = await signalStatus(
-    tenant,
-    prepared,
-    { contact, registration: unplaced },
-    signals,
-  );
+  await signalStatus(tenant, prepared, { contact, registration: unplaced }, signals);
 
   return withCounter(tenant, doc(tenant, 'liveEvents', eventId), (event) => {
     if (!event || statusIn(event) !== status) return { result: null };
     const lastPlace = event.lastPlace + 1;
-    const registration = { ...unplaced, milestones, place: lastPlace };
+    const registration = { ...unplaced, place: lastPlace };
     const entry = { verb: VERBS[status], detail: how };
     const changes = new Changes();
     changes.include(prepared);

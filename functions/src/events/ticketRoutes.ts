@@ -3,8 +3,9 @@ import { Router } from 'express';
 import { Refusal } from '@/domain/core/refusal';
 import { isJoiningTime } from '@/domain/events/attendance';
 import { mayCancel, mayJoin } from '@/domain/events/registration';
-import { holdsSeat } from '@/domain/events/seats';
+import { holdsSeat, isOn } from '@/domain/events/seats';
 import type { Registration } from '@/domain/events/types';
+import { pageUrlOf } from '@/domain/pages/address';
 import { businessOf } from '@/site/business';
 import { renderCancelQuestion, renderTicket, type Ticket } from '@/site/events/ticket';
 
@@ -43,13 +44,23 @@ async function countAhead(tenant: Tenant, { eventId, status, place }: Registrati
   return (await inLine(tenant, eventId, ['waiting']).endBefore(place).count().get()).data().count;
 }
 
+/** Where someone who cancelled can change their mind. */
+async function findWayBack(tenant: Tenant, { event, registration, now }: Ticket) {
+  if (registration.status !== 'cancelled' || !isOn(event, now)) return null;
+  const page = await readData(doc(tenant, 'pages', event.id));
+  if (!page?.live?.isPublished) return null;
+  return pageUrlOf(tenant.settings.publicUrl, tenant.workspace.slug, page.live.slug);
+}
+
 /** A guest's personal pages. Mail scanners open every link, so only a POST changes anything. */
 export function ticketRoutes(server: Server) {
   const router = Router();
 
   router.get(PATH, async ({ params }, response) => {
     const { tenant, ticket } = await openTicket(server, params);
-    sendPage(response, renderTicket(ticket, await countAhead(tenant, ticket.registration)));
+    const aheadInLine = await countAhead(tenant, ticket.registration);
+    const signUpUrl = await findWayBack(tenant, ticket);
+    sendPage(response, renderTicket(ticket, { aheadInLine, signUpUrl }));
   });
 
   router.get(`${PATH}/event.ics`, async ({ params }, response) => {

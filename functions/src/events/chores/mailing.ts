@@ -7,7 +7,7 @@ import type { Changes } from '../../core/changes';
 import { readList } from '../../core/documents';
 import type { Tenant } from '../../core/server';
 import { tellGuest } from '../guestMessages';
-import { logGuestActivity, signalStatus } from '../milestones';
+import { logGuestActivity, signalStatus } from '../statusEffects';
 import { inLine, withContacts, type Guest } from '../records';
 import type { Chore, MailingTask } from './schedule';
 
