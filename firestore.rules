@@ -59,7 +59,6 @@ service cloud.firestore {
           'enrollments',
           'events',
           'formLinks',
-
           'liveEvents',
           'liveSequences',
           'members',
