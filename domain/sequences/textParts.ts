@@ -12,7 +12,7 @@ const LOOKALIKES: [pattern: RegExp, name: string][] = [
   [/^[\s\u200B-\u200F\u2060]$/, 'a special space'],
 ];
 
-export interface TextSize {
+interface TextSize {
   characters: number;
   parts: number;
   /** The characters outside the SMS alphabet. One is enough to make every part much shorter. */

@@ -6,7 +6,7 @@ export const STEP_CHANNELS = ['email', 'sms', 'task'] as const;
 export type StepChannel = (typeof STEP_CHANNELS)[number];
 
 export const DELAY_UNITS = ['minutes', 'hours', 'days'] as const;
-export type DelayUnit = (typeof DELAY_UNITS)[number];
+type DelayUnit = (typeof DELAY_UNITS)[number];
 
 export interface Delay {
   amount: number;
@@ -86,7 +86,7 @@ export interface LiveSequence extends SequenceContent {
 }
 
 /** The one link between a page and the sequence that its form starts, under the page's id. */
-export interface FormLink {
+interface FormLink {
   id: string;
   sequenceId: string;
 }
@@ -104,7 +104,7 @@ export type StopReason =
   | 'registrationChanged'
   | 'sequenceDeleted';
 
-export type StepResponse = 'replied' | 'optedOut';
+type StepResponse = 'replied' | 'optedOut';
 
 /** A step that an enrollment has behind it. */
 export interface StepRecord {

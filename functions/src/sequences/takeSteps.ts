@@ -25,7 +25,7 @@ import { newLinkToken, stageShortLinks } from './shortLinks';
 export const TIME_TO_SEND = 30 * SECOND;
 
 /** An enrollment with all that its steps are made from. */
-export interface Journey {
+interface Journey {
   sequence: LiveSequence;
   contact: Contact;
   enrollment: Enrollment;
