@@ -5,7 +5,7 @@ import type { Origin, OutboundMessage } from './types';
 type Status = OutboundMessage['status'];
 
 // A carrier can fail a text that it accepted, but "delivered" is the last word.
-const STATUS_ORDER: Status[] = ['queued', 'sent', 'failed', 'delivered'];
+const STATUS_ORDER: Status[] = ['queued', 'withdrawn', 'sent', 'failed', 'delivered'];
 
 /** Providers report out of order, so a status only ever moves forward. */
 export function isForward(from: Status, to: Status): boolean {

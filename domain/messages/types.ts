@@ -20,7 +20,8 @@ export const MAX_BODY_LENGTH: Record<SendChannel, number> = {
 };
 export const MAX_SUBJECT_LENGTH = 200;
 
-export type MessageStatus = 'queued' | 'sent' | 'delivered' | 'failed' | 'received';
+/** An automatic message is `withdrawn` if it is no longer wanted by the time it could go. */
+export type MessageStatus = 'queued' | 'withdrawn' | 'sent' | 'delivered' | 'failed' | 'received';
 
 export interface StepOrigin {
   kind: 'step';
@@ -28,8 +29,10 @@ export interface StepOrigin {
   sequenceName: string;
   enrollmentId: string;
   stepId: string;
-  /** Its enrollment ends, or has its next step, as soon as this has gone. */
+  /** The next step is due as soon as this has gone. */
   isAwaited: boolean;
+  /** No step followed it when it was queued. */
+  isLast: boolean;
 }
 
 export interface EventOrigin {

@@ -17,6 +17,8 @@ import { flagsOf, readAddress, type Address } from '../../intake/addresses';
 import { findStepObstacle } from '../../sequences/stepMessages';
 import type { Obstacle } from './obstacle';
 
+const ADDRESS_CHANGED = 'Their details changed before this went';
+
 /** When a message held back by a daily limit goes. A text waits for the morning. */
 export function nextDayFor(tenant: Tenant, { channel }: OutboundMessage): Instant {
   const { timezone } = tenant.workspace;
@@ -45,7 +47,7 @@ function whyRefused(
   const isStillTheirs =
     address.record.contactId === contact.id ||
     message.address === currentAddressFor(message, contact);
-  if (!isStillTheirs) return 'Their details changed before this went';
+  if (!isStillTheirs) return ADDRESS_CHANGED;
   // An opt-out belongs to the address, which need not be the contact's main one.
   const recipient = {
     ...contact,
@@ -84,8 +86,11 @@ export async function runLastChecks(tenant: Tenant, message: OutboundMessage) {
     findOriginObstacle(tenant, message),
   ]);
   const reason = whyRefused(tenant, message, address, contact);
+  // A step that cannot go is skipped, unless a person is retrying it or a retry would get it there.
+  const withdraws =
+    message.origin.kind === 'step' && message.attempt === 1 && reason !== ADDRESS_CHANGED;
   const obstacle: Obstacle | null = reason
-    ? { reason }
+    ? { reason, withdraws }
     : (originObstacle ?? findFloodObstacle(tenant, message, address));
   return { address, obstacle };
 }

@@ -4,4 +4,6 @@ import type { Instant } from '@/domain/core/time';
 export interface Obstacle {
   reason: string;
   until?: Instant;
+  /** It is no longer wanted, which is no failure and nothing for a person to retry. */
+  withdraws?: boolean;
 }

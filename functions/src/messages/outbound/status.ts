@@ -5,7 +5,7 @@ import type { Changes } from '../../core/changes';
 import { exists, read, type Found, type Ref } from '../../core/documents';
 import type { Tenant } from '../../core/server';
 import { atomicallyInBulk } from '../../core/sharedCommit';
-import { countStepStatus } from '../../sequences/stepMessages';
+import { completeAfterLastStep, countStepStatus } from '../../sequences/stepMessages';
 import type { Obstacle } from './obstacle';
 
 type Progress = 'reason' | 'providerId' | 'nextTryAt' | 'attempt' | 'tries' | 'address' | 'sentAt';
@@ -13,12 +13,12 @@ export type Outcome = Pick<OutboundMessage, 'status'> & Partial<Pick<OutboundMes
 
 /** A person's retry is a new send, so a failure warns them if the message `mayHaveGone`. */
 export function outcomeOf(
-  { reason, until }: Obstacle,
+  { reason, until, withdraws }: Obstacle,
   { mayHaveGone }: { mayHaveGone: boolean },
 ): Outcome {
   if (until) return { status: 'queued', reason, nextTryAt: until };
   const warning = mayHaveGone ? '. An earlier try may have arrived' : '';
-  return { status: 'failed', reason: reason + warning };
+  return { status: withdraws ? 'withdrawn' : 'failed', reason: reason + warning };
 }
 
 /** Every change of a message's status is staged here, and ends any claim on it. */
@@ -46,6 +46,8 @@ export function recordOutcome(
     const seen = await read(ref);
     if (!exists(seen) || seen.data().attempt !== attempt) return;
     const { status } = seen.data();
+    const leavesQueue = status === 'queued' && outcome.status !== 'queued';
+    if (leavesQueue) await completeAfterLastStep(tenant, changes, seen.data());
     if (status === 'queued' || isForward(status, outcome.status)) {
       applyOutcome(tenant, changes, seen, outcome);
     } else if (outcome.providerId) {
