@@ -9,7 +9,12 @@ import { space, type Tone } from '@/constants/theme';
 import type { TimelineEntry } from '@/domain/contacts/timeline';
 import type { Activity, ActivityKind } from '@/domain/contacts/types';
 import { tidyLine, truncate } from '@/domain/core/text';
-import type { InboundMessage, OutboundMessage, SendChannel } from '@/domain/messages/types';
+import type {
+  InboundMessage,
+  MessageStatus,
+  OutboundMessage,
+  SendChannel,
+} from '@/domain/messages/types';
 import { useFormat } from '@/hooks/core/useFormat';
 import { useNavigator } from '@/hooks/core/useNavigator';
 
@@ -66,6 +71,15 @@ const MESSAGE_NOUNS: Record<SendChannel, string> = {
   messenger: 'Messenger message',
 };
 
+const STATUS_WORDS: Record<MessageStatus, string> = {
+  queued: 'queued',
+  withdrawn: 'not sent',
+  sent: 'sent',
+  delivered: 'sent',
+  failed: 'failed',
+  received: 'received',
+};
+
 function summarizeActivity({ kind, title, detail, targetId }: Activity): Summary {
   const { opens, ...look } = ACTIVITIES[kind];
   return { ...look, title, detail, destination: targetId ? opens?.(targetId) : undefined };
@@ -77,7 +91,7 @@ function summarizeMessage(message: InboundMessage | OutboundMessage): Summary {
   return {
     icon: CHANNEL_ICONS[channel],
     tone: status === 'failed' ? 'red' : 'brand',
-    title: `${MESSAGE_NOUNS[channel]} ${status === 'delivered' ? 'sent' : status}`,
+    title: `${MESSAGE_NOUNS[channel]} ${STATUS_WORDS[status]}`,
     detail: [subject, excerpt].filter(Boolean).join(' — ') || 'Attachment',
     destination: ['Conversation', { contactId }],
   };

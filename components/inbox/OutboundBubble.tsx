@@ -28,6 +28,7 @@ export function OutboundBubble({ message }: { message: OutboundMessage }) {
   const isFromFacebook = message.channel === 'messenger' && sentByMemberId === null;
   const progress = {
     queued: 'Queued',
+    withdrawn: 'Not sent',
     sent: `Sent ${time}`,
     delivered: `Sent ${time} · Delivered`,
     failed: time,
@@ -42,6 +43,9 @@ export function OutboundBubble({ message }: { message: OutboundMessage }) {
       {cause !== null && <Detail icon="flash-outline" color="primary" text={cause} />}
       {status === 'queued' && reason !== null && (
         <Detail icon="time-outline" color="amber" text={reason} />
+      )}
+      {status === 'withdrawn' && reason !== null && (
+        <Detail icon="remove-circle-outline" text={reason} />
       )}
       {status === 'failed' && (
         <FailureNote reason={reason} isRetrying={retry.isRunning} onRetry={retry.run} />
