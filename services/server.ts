@@ -1,4 +1,4 @@
-import { FunctionsError, httpsCallable } from 'firebase/functions';
+import { FunctionsError, httpsCallable, type HttpsCallableOptions } from 'firebase/functions';
 
 import type { CallableName, CallableRequest, OutputOf } from '@/domain/callables';
 import { Refusal, type RefusalCode, type RefusalDetails } from '@/domain/core/refusal';
@@ -16,9 +16,11 @@ function refusalIn(error: unknown): Refusal | null {
 export async function callServer<Name extends CallableName>(
   { functions }: Backend,
   request: CallableRequest<Name>,
+  options?: HttpsCallableOptions,
 ): Promise<OutputOf<Name>> {
   try {
-    return (await httpsCallable<typeof request, OutputOf<Name>>(functions, 'api')(request)).data;
+    const api = httpsCallable<typeof request, OutputOf<Name>>(functions, 'api', options);
+    return (await api(request)).data;
   } catch (error) {
     throw refusalIn(error) ?? error;
   }

@@ -20,6 +20,8 @@ import type { Environment, Thunk } from './thunk';
 
 const PAUSE_BETWEEN_SAVES = SECOND;
 const PAUSE_AFTER_FAILURE = 5 * SECOND;
+// A request can hang when a phone changes network, and all else in the outbox waits behind it.
+const CALL_TIMEOUT = 20 * SECOND;
 
 function canSend({ launch, session, outbox }: RootState): boolean {
   const hasWork =
@@ -38,15 +40,17 @@ const sendCalls =
     for (let call = nextCall(); call; call = nextCall()) {
       const { id, name, input, lane } = call;
       try {
-        const { workspaceId } = connection;
-        await callServer(connection, { name, input, workspaceId } as CallableRequest);
+        const request = { name, input, workspaceId: connection.workspaceId } as CallableRequest;
+        await callServer(connection, request, { timeout: CALL_TIMEOUT });
         dispatch(callRemoved(id));
       } catch (error) {
         // A sign-in that could not be renewed on a bad connection is no verdict on the call.
-        const isFinal = error instanceof Refusal && error.code !== 'unauthenticated';
-        if (isFinal) dispatch(callRefused({ id, refusal: error.message }));
-        if (isFinal) showProblem(error.message);
-        else stuckLanes.add(lane);
+        if (error instanceof Refusal && error.code !== 'unauthenticated') {
+          dispatch(callRefused({ id, refusal: error.message }));
+          showProblem(error.message);
+        } else {
+          stuckLanes.add(lane);
+        }
       }
     }
     return stuckLanes.size === 0;

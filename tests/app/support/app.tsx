@@ -121,9 +121,10 @@ export async function typeInto(label, text) {
   await act(async () => void fireEvent.changeText(fields.at(-1), text));
 }
 
+/** Returns before the server can answer, so a test can see what is shown meanwhile. */
 export async function flip(label) {
   const toggle = await screen.findByLabelText(label);
-  await act(async () => void fireEvent(toggle, 'valueChange', !toggle.props.value));
+  fireEvent(toggle, 'valueChange', !toggle.props.value);
 }
 
 /** Opens the picker of the field with this label and takes one of its options. */
