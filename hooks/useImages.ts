@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { PhotoFit } from '@/domain/pages/photos';
-import type { Picture } from '@/domain/pages/types';
+import type { ImageFormat, Picture } from '@/domain/pages/types';
 import { askForPhotoAccess, pickPhoto, uploadPhoto } from '@/services/images';
 import { imageUrlOf } from '@/site/business';
 
@@ -11,10 +11,13 @@ import { useConnection, useSession } from './core/useSession';
 import { useDeployment } from './useDeployment';
 
 /** Null with no image, and until the public address is known. */
-export function useImageUrl(imageId: string | null | undefined): string | null {
+export function useImageUrl(
+  imageId: string | null | undefined,
+  format?: ImageFormat,
+): string | null {
   const { slug } = useSession().workspace;
   const publicUrl = useDeployment()?.publicUrl;
-  return imageId && publicUrl ? imageUrlOf(publicUrl, slug, imageId) : null;
+  return imageId && publicUrl ? imageUrlOf(publicUrl, slug, imageId, format) : null;
 }
 
 /** Asks for photo access, lets the person pick a photo, and uploads it shrunk to fit. */

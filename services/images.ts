@@ -4,7 +4,7 @@ import { Bytes, doc, setDoc } from 'firebase/firestore';
 
 import { Refusal } from '@/domain/core/refusal';
 import { fitPhoto, type PhotoFit } from '@/domain/pages/photos';
-import type { Picture } from '@/domain/pages/types';
+import type { ImageFormat, Picture } from '@/domain/pages/types';
 
 import type { Connection } from './backend';
 import { newId } from './ids';
@@ -12,6 +12,7 @@ import { newId } from './ids';
 // The rules refuse 700,000 bytes, and base64 spends four characters on every three.
 const MAX_BASE64_LENGTH = 920_000;
 const QUALITIES = [0.8, 0.6, 0.35];
+const SAVE_FORMATS = { jpeg: SaveFormat.JPEG, png: SaveFormat.PNG };
 
 export async function askForPhotoAccess(): Promise<boolean> {
   return (await requestMediaLibraryPermissionsAsync()).granted;
@@ -23,16 +24,16 @@ export async function pickPhoto(): Promise<string | null> {
   return assets?.[0]?.uri ?? null;
 }
 
-async function shrinkToJpeg(uri: string, fit: PhotoFit) {
+async function shrink(uri: string, fit: PhotoFit, format: ImageFormat) {
   // The picker may give a photo's size before its rotation, so the decoded image is measured.
   const original = await ImageManipulator.manipulate(uri).renderAsync();
   const { size, crop } = fitPhoto(original, fit);
   const image = await ImageManipulator.manipulate(original).resize(size).crop(crop).renderAsync();
   for (const compress of QUALITIES) {
-    const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress, base64: true });
+    const saved = await image.saveAsync({ format: SAVE_FORMATS[format], compress, base64: true });
     if (saved.base64 && saved.base64.length <= MAX_BASE64_LENGTH) {
       return {
-        jpeg: Bytes.fromBase64String(saved.base64),
+        bytes: Bytes.fromBase64String(saved.base64),
         width: saved.width,
         height: saved.height,
       };
@@ -44,11 +45,11 @@ async function shrinkToJpeg(uri: string, fit: PhotoFit) {
 export async function uploadPhoto(
   { db, workspaceId, uid }: Connection,
   uri: string,
-  fit: PhotoFit,
+  { format = 'jpeg', ...fit }: PhotoFit,
 ): Promise<Picture> {
-  const { jpeg, width, height } = await shrinkToJpeg(uri, fit);
+  const { bytes, width, height } = await shrink(uri, fit, format);
   const picture = { id: newId(), width, height };
   const ref = doc(db, 'workspaces', workspaceId, 'images', picture.id);
-  await setDoc(ref, { ...picture, jpeg, ownerId: uid, createdAt: Date.now() });
+  await setDoc(ref, { ...picture, [format]: bytes, ownerId: uid, createdAt: Date.now() });
   return picture;
 }

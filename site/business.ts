@@ -1,3 +1,4 @@
+import type { ImageFormat } from '@/domain/pages/types';
 import type { Workspace } from '@/domain/workspaces/types';
 
 /** What a public page or an email shows of the business behind it. */
@@ -9,12 +10,17 @@ export interface Business {
   privacyUrl: string | null;
 }
 
-export function imageUrlOf(publicUrl: string, workspaceSlug: string, imageId: string): string {
-  return `${publicUrl}/i/${workspaceSlug}/${imageId}.jpg`;
+export function imageUrlOf(
+  publicUrl: string,
+  workspaceSlug: string,
+  imageId: string,
+  format: ImageFormat = 'jpeg',
+): string {
+  return `${publicUrl}/i/${workspaceSlug}/${imageId}.${format === 'png' ? 'png' : 'jpg'}`;
 }
 
 export function businessOf(workspace: Workspace, publicUrl: string): Business {
   const { name, slug, brand, postalAddress, privacyUrl } = workspace;
-  const logoUrl = brand.logoImageId && imageUrlOf(publicUrl, slug, brand.logoImageId);
+  const logoUrl = brand.logoImageId && imageUrlOf(publicUrl, slug, brand.logoImageId, 'png');
   return { name, color: brand.color, logoUrl, postalAddress, privacyUrl };
 }

@@ -3,15 +3,16 @@ import { ColorField } from '@/components/pages/ColorField';
 import { PageThumbnail } from '@/components/pages/PageThumbnail';
 import { Banner, Column, FormScreen, Row, Screen, ScrollBody, TextField } from '@/components/ui';
 import { fillBlanks } from '@/domain/pages/blanks';
+import { LOGO_FIT } from '@/domain/pages/photos';
 import { PAGE_TEMPLATES } from '@/domain/pages/templates';
+import { BLANK_EXAMPLES } from '@/domain/pages/templates/examples';
 import type { Brand } from '@/domain/workspaces/types';
 import { useSession } from '@/hooks/core/useSession';
 import { useBrandForm } from '@/hooks/useBrand';
 
-const LOGO_EDGE = 600;
 const SAMPLES = [
   PAGE_TEMPLATES.consultation.content,
-  fillBlanks(PAGE_TEMPLATES.quote.content, { '[your town]': 'your town' }),
+  fillBlanks(PAGE_TEMPLATES.quote.content, BLANK_EXAMPLES),
 ];
 
 function Samples({ brand }: { brand?: Brand }) {
@@ -38,15 +39,15 @@ function BrandForm() {
     >
       <Samples brand={brand} />
       <ColorField
-        label="Colour"
-        hint="Pick one or type your own. Text stays readable on any colour."
+        label="Color"
+        hint="Pick one or type your own. Text stays readable on any color."
         {...form.field('color')}
       />
       <ImageField
         label="Logo"
-        hint="Takes the place of your name at the top of a page. Use one with a solid background."
+        hint="Takes the place of your name at the top of a page"
         error={logo.error}
-        maxEdge={LOGO_EDGE}
+        {...LOGO_FIT}
         value={logo.value ? { id: logo.value } : null}
         onChange={(picture) => logo.onChange(picture?.id ?? null)}
       />
@@ -70,7 +71,7 @@ export function BrandSettingsScreen() {
         <Banner
           tone="blue"
           icon="lock-closed-outline"
-          text="Only the Owner can change the logo, the colour and the privacy link."
+          text="Only the Owner can change the logo, the color and the privacy link."
         />
       </ScrollBody>
     </Screen>

@@ -13,10 +13,10 @@ interface Props extends FieldFrameProps, PhotoFit {
   onChange: (picture: Picture | null) => void;
 }
 
-export function ImageField({ value, onChange, maxEdge, shapes, ...field }: Props) {
+export function ImageField({ value, onChange, maxEdge, shapes, format, ...field }: Props) {
   const styles = useStyles();
-  const url = useImageUrl(value?.id);
-  const { choose, isRefused } = usePhotoUpload({ maxEdge, shapes }, onChange);
+  const url = useImageUrl(value?.id, format);
+  const { choose, isRefused } = usePhotoUpload({ maxEdge, shapes, format }, onChange);
   return (
     <Field {...field}>
       {value && <Image source={url} alt={field.label} contentFit="contain" style={styles.image} />}

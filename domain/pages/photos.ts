@@ -1,3 +1,5 @@
+import type { ImageFormat } from './types';
+
 interface Size {
   width: number;
   height: number;
@@ -8,7 +10,11 @@ export interface PhotoFit {
   maxEdge?: number;
   /** Bounds on width ÷ height. A photo outside them is cropped about its centre. */
   shapes?: { tallest: number; widest: number };
+  format?: ImageFormat;
 }
+
+/** At this size, any PNG is small enough to store. */
+export const LOGO_FIT: PhotoFit = { maxEdge: 400, format: 'png' };
 
 const DEFAULT_MAX_EDGE = 1440;
 const ANY_SHAPE = { tallest: 0, widest: Infinity };

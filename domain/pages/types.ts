@@ -9,6 +9,9 @@ export interface Picture {
   height: number;
 }
 
+/** Photos are JPEG. A logo is PNG, which keeps its transparent background. */
+export type ImageFormat = 'jpeg' | 'png';
+
 export const FIELD_USES = ['required', 'optional', 'off'] as const;
 type FieldUse = (typeof FIELD_USES)[number];
 

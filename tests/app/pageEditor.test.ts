@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 
 import { newBlock } from '@/domain/pages/blocks';
 import { pageOf } from '@/domain/pages/templates/parts';
@@ -17,8 +18,29 @@ import {
 import { createBusiness } from './support/business';
 
 jest.mock('expo-image-picker', () => ({
-  requestMediaLibraryPermissionsAsync: async () => ({ granted: false }),
+  requestMediaLibraryPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  launchImageLibraryAsync: async () => ({ assets: [{ uri: 'file:///garden.heic' }] }),
 }));
+
+// A photo of 4,000 by 3,000, which as a JPEG is too large to store at a quality above 0.6.
+jest.mock('expo-image-manipulator', () => {
+  const imageOf = ({ width, height }) => ({
+    resize: imageOf,
+    crop: imageOf,
+    renderAsync: async () => ({
+      width,
+      height,
+      async saveAsync({ format, compress }) {
+        const isTooLarge = format === 'jpeg' && compress > 0.6;
+        return { width, height, base64: isTooLarge ? 'A'.repeat(1_000_000) : btoa(format) };
+      },
+    }),
+  });
+  return {
+    SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+    ImageManipulator: { manipulate: () => imageOf({ width: 4000, height: 3000 }) },
+  };
+});
 
 async function openEditor(headings) {
   const business = await createBusiness({ hasNumber: false });
@@ -28,7 +50,7 @@ async function openEditor(headings) {
   await openSection('Pages');
   await tap(/^Spring offer/);
   await tap('Edit page');
-  return { saved: () => business.get('pages', page.id) };
+  return { business, saved: () => business.get('pages', page.id) };
 }
 
 function expectPreviewToShow(headings) {
@@ -93,6 +115,7 @@ test('what is typed offline survives a restart and is saved on reconnecting', as
 });
 
 test('a refused photo permission is explained', async () => {
+  requestMediaLibraryPermissionsAsync.mockResolvedValueOnce({ granted: false });
   await openEditor([]);
   await tap('Add a block');
   await tap(/A photo from your library/);
@@ -100,4 +123,32 @@ test('a refused photo permission is explained', async () => {
   await tap('Choose a photo');
 
   await expectText(/^Allow photo access to add an image/);
+});
+
+test('a picked photo is shrunk until it can be stored, and goes into the page', async () => {
+  const { business, saved } = await openEditor([]);
+  await tap('Add a block');
+  await tap(/A photo from your library/);
+
+  await tap('Choose a photo');
+
+  await expectText('Replace photo');
+  const [{ id }] = await business.list('images');
+  const picture = { id, width: 1440, height: 1080 };
+  await waitFor(async () => expect((await saved()).content.blocks).toMatchObject([{ picture }]));
+});
+
+test('a logo is saved with the brand as a PNG, and the preview shows it', async () => {
+  const { business } = await openEditor(['First']);
+  await tap('Page');
+  await tap(/Your logo, color and privacy link/);
+
+  await tap('Choose a photo');
+  await expectText('Replace photo');
+  await tap('Save brand');
+
+  await expectText('Page name');
+  const [{ id, png }] = await business.list('images');
+  expect(atob(png.toBase64())).toBe('png');
+  await waitFor(() => expect(screen.getByTestId('html-view').props.html).toContain(`${id}.png`));
 });

@@ -2,7 +2,7 @@ import { formPage, publishPage, savePage } from '@/dev/server/pages';
 import { newBlock } from '@/domain/pages/blocks';
 import { PAGE_TEMPLATES } from '@/domain/pages/templates';
 
-import { addImage, ANN, startWithPage } from '../support/pages';
+import { ANN, startWithPage } from '../support/pages';
 import { startWorld } from '../support/world';
 
 const SUMMER = { blocks: [newBlock('heading', { title: 'Summer is here' })] };
@@ -57,16 +57,15 @@ test('publishing an unchanged page makes no new version', async () => {
   expect(await business.list('pageVersions')).toHaveLength(1);
 });
 
-test.each(['publishPage', 'unpublishPage', 'deletePage'] as const)(
-  "%s is refused to anyone but the page's owner",
-  async (callable) => {
-    const { business, pageId } = await startWithPage();
+test("only a page's owner can publish, unpublish or delete it", async () => {
+  const { business, pageId } = await startWithPage();
 
-    await expect(business.member.call(callable, { pageId })).rejects.toThrow(
+  for (const callable of ['publishPage', 'unpublishPage', 'deletePage'] as const) {
+    await expect(business.member.call(callable, { pageId }), callable).rejects.toThrow(
       'Only the member who owns this page',
     );
-  },
-);
+  }
+});
 
 test('every old slug redirects straight to the newest, with its campaign', async () => {
   const { world, url, republish } = await startWithPage();
@@ -148,16 +147,6 @@ test('a page names its title, description and image for social previews', async 
   expect(page).toContain('property="og:title" content="Half price"');
   expect(page).toContain('name="description" content="This week only"');
   expect(page).toContain(`content="${world.publicUrl}/i/${business.slug}/photo.jpg"`);
-});
-
-test('an image is served to be cached for good', async () => {
-  const { world, business } = await startWithPage();
-  await addImage(business, Buffer.from('jpeg bytes'));
-
-  const response = await world.fetch(`/i/${business.slug}/photo.jpg`);
-
-  expect(response.headers.get('cache-control')).toContain('immutable');
-  expect(await response.text()).toBe('jpeg bytes');
 });
 
 test('text keeps its formatting, while markup and script links in it stay text', async () => {

@@ -1,6 +1,5 @@
 import { gzipSync } from 'node:zlib';
 
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from 'playwright';
 
 import { filledIn, formPage } from '@/dev/server/pages';
@@ -8,6 +7,7 @@ import { newBlock } from '@/domain/pages/blocks';
 import { PAGE_TEMPLATES } from '@/domain/pages/templates';
 import { LOOKS } from '@/domain/pages/types';
 
+import { findViolations } from '../support/accessibility';
 import { openBrowserPage } from '../support/browser';
 import { addImage, startWithPage } from '../support/pages';
 
@@ -15,27 +15,31 @@ async function widthsThatScrollSideways(page: Page) {
   const widths = [];
   for (const width of [320, 768, 900, 1440]) {
     await page.setViewportSize({ width, height: 800 });
-    if ((await page.evaluate(() => document.documentElement.scrollWidth)) > width)
-      widths.push(width);
+    const contentWidth = await page.evaluate(() => document.documentElement.scrollWidth);
+    if (contentWidth > width) widths.push(width);
   }
   return widths;
 }
 
-test.each(LOOKS)('every template in the %s look is light, accessible and fits', async (look) => {
-  const { url, republish } = await startWithPage();
+test('every template in every look is light, accessible and fits', async () => {
+  const { html: readHtml, republish } = await startWithPage();
   const page = await openBrowserPage();
-  const requests: string[] = [];
-  page.on('request', (request) => requests.push(request.url()));
+  const furtherRequests: string[] = [];
+  page.on('request', (request) => furtherRequests.push(request.url()));
 
-  for (const { name, content } of Object.values(PAGE_TEMPLATES)) {
-    await republish({ blocks: filledIn(content).blocks, look });
-    const html = (await (await page.goto(url))?.text()) ?? '';
+  for (const look of LOOKS) {
+    for (const { name, content } of Object.values(PAGE_TEMPLATES)) {
+      await republish({ blocks: filledIn(content).blocks, look });
+      const html = await readHtml();
+      await page.setContent(html);
 
-    expect(requests.splice(0), name).toEqual([url]);
-    expect(gzipSync(html).length, name).toBeLessThan(10_000);
-    expect(html, name).not.toContain('<script');
-    expect((await new AxeBuilder({ page }).setLegacyMode().analyze()).violations, name).toEqual([]);
-    expect(await widthsThatScrollSideways(page), name).toEqual([]);
+      const which = `${name}, ${look}`;
+      expect(furtherRequests, which).toEqual([]);
+      expect(gzipSync(html).length, which).toBeLessThan(10_000);
+      expect(html, which).not.toContain('<script');
+      expect(await findViolations(page), which).toEqual([]);
+      expect(await widthsThatScrollSideways(page), which).toEqual([]);
+    }
   }
 });
 
@@ -56,9 +60,10 @@ test('a very long word does not make a page scroll sideways', async () => {
 test('nothing moves when a logo and photos arrive late', async () => {
   const { business, url, republish } = await startWithPage();
   const page = await openBrowserPage({ viewport: { width: 800, height: 600 } });
-  const picture = await addImage(business, await page.screenshot({ type: 'jpeg' }));
-  const photo = { picture, alt: 'A garden' };
-  await business.owner.call('updateBrand', { color: '#346556', logoImageId: picture.id });
+  const jpeg = await page.screenshot({ type: 'jpeg' });
+  const photo = { picture: await addImage(business, 'photo', { jpeg }), alt: 'A garden' };
+  await addImage(business, 'logo', { png: await page.screenshot() });
+  await business.owner.call('updateBrand', { color: '#346556', logoImageId: 'logo' });
   await republish({
     blocks: [
       newBlock('hero', { title: 'Hi', ...photo }),
@@ -68,7 +73,7 @@ test('nothing moves when a logo and photos arrive late', async () => {
   });
   let sendImages = () => {};
   const held = new Promise<void>((resolve) => (sendImages = resolve));
-  await page.route('**/*.jpg', (route) => held.then(() => route.continue()));
+  await page.route('**/i/**', (route) => held.then(() => route.continue()));
 
   await page.goto(url, { waitUntil: 'domcontentloaded' });
   const before = await page.locator('form').boundingBox();

@@ -1,5 +1,6 @@
 import { formPage, publishPage } from '@/dev/server/pages';
-import type { PageContent, Picture } from '@/domain/pages/types';
+import type { ImageFormat, PageContent, Picture } from '@/domain/pages/types';
+import { storedImages } from '@/functions/src/pages/images';
 
 import { startWorld, type Business } from './world';
 
@@ -23,9 +24,13 @@ export async function startWithPage(content: PageContent = formPage(), country =
 }
 
 /** Stores an image as the app does. */
-export async function addImage(business: Business, jpeg: Buffer): Promise<Picture> {
-  const picture = { id: 'photo', width: 800, height: 600 };
-  const { db } = await business.tenant();
-  await db.doc(`workspaces/${business.id}/images/${picture.id}`).set({ ...picture, jpeg });
+export async function addImage(
+  business: Business,
+  id: string,
+  bytes: Partial<Record<ImageFormat, Buffer>> = { jpeg: Buffer.from('jpeg bytes') },
+): Promise<Picture> {
+  const picture = { id, width: 800, height: 600 };
+  const images = storedImages(await business.tenant());
+  await images.doc(id).set({ ...picture, ...bytes });
   return picture;
 }

@@ -82,7 +82,7 @@ export function PageSettings({ slugProblems, ...props }: Props) {
       <LinkRow
         icon="color-palette-outline"
         title="Brand"
-        detail="Your logo, colour and privacy link"
+        detail="Your logo, color and privacy link"
         onPress={() => open('BrandSettings')}
       />
       <ListingFields {...props} />

@@ -6,6 +6,7 @@ import { deletePage } from './deletion';
 import { publishPage, unpublishPage } from './publishing';
 import { pageRoutes } from './routes';
 import { acceptSubmittedAddress, exportSubmissions } from './submissions';
+import { eraseUnusedImages } from './unusedImages';
 
 export const pagesArea: Area<typeof pageCallables> = {
   handlers: {
@@ -17,4 +18,5 @@ export const pagesArea: Area<typeof pageCallables> = {
     updateBrand,
   },
   routes: pageRoutes,
+  hourlyJobs: [eraseUnusedImages],
 };

@@ -9,7 +9,7 @@ export async function updateBrand(
   caller: Caller,
   { privacyUrl, ...brand }: InputOf<'updateBrand'>,
 ) {
-  if (brand.logoImageId && !(await readImage(caller, brand.logoImageId))) {
+  if (brand.logoImageId && !(await readImage(caller, brand.logoImageId))?.png) {
     throw new Refusal('not-found', 'Choose the logo again', { field: 'logoImageId' });
   }
   await workspaceDoc(caller).update({ brand, privacyUrl });
