@@ -16,6 +16,7 @@ import { useList } from './core/useList';
 import { useNavigator } from './core/useNavigator';
 import { useServer } from './core/useServer';
 import { useSession } from './core/useSession';
+import { useConfirmedAction } from './useConfirmedAction';
 import { useDeployment } from './useDeployment';
 import { useCreateDraft, useDraft, useDraftList, type DraftHandle } from './useDrafts';
 import { useEventView } from './useEventView';
@@ -66,7 +67,6 @@ export function useStartPage() {
 
 export function usePageActions(draft: DraftHandle<'pages'>, { id: pageId, content }: Page) {
   const call = useServer();
-  const confirm = useConfirm();
   const startPage = useStartPage();
   const { back } = useNavigator();
 
@@ -76,29 +76,30 @@ export function usePageActions(draft: DraftHandle<'pages'>, { id: pageId, conten
     showDone('Your page is live');
   });
 
-  const unpublish = useAction(async () => {
-    const isSure = await confirm({
+  const unpublish = useConfirmedAction(
+    {
       title: 'Unpublish this page?',
       message: 'Its link and QR code stop working until you publish it again.',
       confirmLabel: 'Unpublish',
       isDestructive: true,
-    });
-    if (isSure) await call('unpublishPage', { pageId });
-  });
+    },
+    () => call('unpublishPage', { pageId }),
+  );
 
-  const remove = useAction(async () => {
-    const isSure = await confirm({
+  const remove = useConfirmedAction(
+    {
       title: 'Delete this page?',
       message: 'Its link, versions and results go for good. The contacts that it brought stay.',
       confirmLabel: 'Delete',
       isDestructive: true,
-    });
-    if (!isSure) return;
-    await draft.flush();
-    await call('deletePage', { pageId });
-    draft.forget();
-    back();
-  });
+    },
+    async () => {
+      await draft.flush();
+      await call('deletePage', { pageId });
+      draft.forget();
+      back();
+    },
+  );
 
   return { publish, unpublish, remove, duplicate: () => startPage(copyOfPage(content)) };
 }

@@ -23,7 +23,7 @@ function noticeCss(color: string): string {
 body{min-height:100vh;display:grid;place-items:center;padding:20px;background:#f5f5f3;color:#17191c;font:17px/1.55 ${SANS_FONTS};overflow-wrap:anywhere}
 main{width:100%;max-width:520px;padding:clamp(24px,7vw,48px);background:#fff;border:1px solid #e4e4e0;border-top:5px solid var(--accent);border-radius:16px}
 main>*+*{margin-top:16px}
-.brand{display:flex;align-items:center;gap:12px;margin-bottom:28px;font-weight:700;color:#17191c}
+.brand{display:flex;flex-wrap:wrap;align-items:center;gap:12px;margin-bottom:28px;font-weight:700;color:#17191c}
 .brand img{height:40px;max-width:140px;object-fit:contain;border-radius:8px}
 h1{font-size:clamp(26px,6vw,32px);line-height:1.15;letter-spacing:-.02em}
 p{color:#4a4f57}

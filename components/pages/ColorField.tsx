@@ -29,7 +29,7 @@ export function ColorField({ value, onChange, ...field }: Props) {
         ))}
       </Row>
       <Input
-        label="Colour code"
+        label="Color code"
         kind="code"
         value={value}
         hasError={Boolean(field.error)}

@@ -59,7 +59,7 @@ export function SubmissionDetails({ submission }: { submission: Submission }) {
           <Card>
             <Fact
               label={when}
-              value={textConsent.isGiven ? 'Ticked the box' : 'Left it unticked'}
+              value={textConsent.isGiven ? 'Checked the box' : 'Left it unchecked'}
             />
             <Fact label="The wording that they saw" value={textConsent.wording} />
           </Card>

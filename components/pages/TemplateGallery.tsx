@@ -3,11 +3,18 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { BottomClearance, Card, Column, LinkRow, SectionHeading, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
+import { fillBlanks } from '@/domain/pages/blanks';
 import { BLANK_PAGE, PAGE_TEMPLATES } from '@/domain/pages/templates';
+import { BLANK_EXAMPLES } from '@/domain/pages/templates/examples';
 import type { PageContent } from '@/domain/pages/types';
 import { useLayout } from '@/hooks/core/useTheme';
 
 import { PageThumbnail } from './PageThumbnail';
+
+const CHOICES = Object.values(PAGE_TEMPLATES).map((template) => ({
+  ...template,
+  example: fillBlanks(template.content, BLANK_EXAMPLES),
+}));
 
 export function TemplateGallery({ onPick }: { onPick: (content: PageContent) => void }) {
   const { isTablet, isWideTablet } = useLayout();
@@ -24,10 +31,10 @@ export function TemplateGallery({ onPick }: { onPick: (content: PageContent) => 
       />
       <SectionHeading title="Or start from a template" />
       <View style={styles.grid}>
-        {Object.values(PAGE_TEMPLATES).map(({ name, summary, content }) => (
+        {CHOICES.map(({ name, summary, content, example }) => (
           <View key={name} style={[styles.cell, { width: `${100 / columns}%` }]}>
             <Card onPress={() => onPick(content)} style={styles.card}>
-              <PageThumbnail content={content} />
+              <PageThumbnail content={example} />
               <Column gap="none">
                 <Text variant="strong">{name}</Text>
                 <Text variant="small" color="muted">

@@ -31,7 +31,7 @@ export const WELCOME_PAGE = {
       questions: [question('long', 'What is your space like?')],
       tags: ['consultation'],
       buttonLabel: 'Request my call',
-      thanks: "We'll be in touch within one working day to find a time that suits you.",
+      thanks: "We'll be in touch within one business day to find a time that suits you.",
     }),
     newBlock('faq', {
       items: items({

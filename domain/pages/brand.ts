@@ -28,7 +28,7 @@ export function parseColor(typed: string): string | null {
 export const brandSchema = object({
   color: lineField(20)
     .transform((typed: unknown) => parseColor(String(typed)) ?? typed)
-    .test('color', 'Enter a colour code like #346556', (color) => parseColor(color) !== null),
+    .test('color', 'Enter a color code like #346556', (color) => parseColor(color) !== null),
   logoImageId: optionalIdField(),
   privacyUrl: webLinkField(),
 });

@@ -10,6 +10,7 @@ import { fitPhoto } from '@/domain/pages/photos';
 import { problemsBeyondBlanks, problemsOf } from '@/domain/pages/problems';
 import { chartDays, formatConversion, trafficSourceOf } from '@/domain/pages/results';
 import { PAGE_TEMPLATES } from '@/domain/pages/templates';
+import { BLANK_EXAMPLES } from '@/domain/pages/templates/examples';
 import { pageOf, question } from '@/domain/pages/templates/parts';
 import { LOOKS, type Block } from '@/domain/pages/types';
 import { playerUrlOf } from '@/domain/pages/video';
@@ -122,6 +123,26 @@ test.each(LOOKS)('text in the %s look is readable with any brand colour', (look)
     }),
     { seed: 1, numRuns: 500, examples: [['#ffffff'], ['#000000'], ['#777777'], ['#ffff00']] },
   );
+});
+
+test.each(['#ff0000', '#3b82f6', '#808080'])(
+  'a button in the mid-tone %s has white text',
+  (brand) => {
+    expect(LOOK_STYLES.fresh.colorsFor(brand).onButton).toBe('#ffffff');
+  },
+);
+
+test.each(LOOKS)('a white or black brand still has a strong button in the %s look', (look) => {
+  for (const brand of ['#ffffff', '#000000']) {
+    const { button, page } = LOOK_STYLES[look].colorsFor(brand);
+    expect(getContrast(button, page)).toBeGreaterThan(10);
+  }
+});
+
+test('every blank of the templates has an example', () => {
+  const blanks = Object.values(PAGE_TEMPLATES).flatMap(({ content }) => blanksOf(content));
+
+  expect(new Set(blanks)).toEqual(new Set(Object.keys(BLANK_EXAMPLES)));
 });
 
 test('any photo is fitted within the size and the shapes asked for', () => {

@@ -26,7 +26,7 @@ const KINDS = optionsOf({
 });
 const NEW_QUESTION: Question = { id: '', kind: 'short', label: '', isRequired: false, options: '' };
 const CONSENT_HINT =
-  'Comes with an unticked consent box. Only those who tick it get automatic texts.';
+  'Comes with an unchecked consent box. Only those who check it get automatic texts.';
 
 interface Props {
   block: FormBlock;

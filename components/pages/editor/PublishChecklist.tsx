@@ -6,6 +6,7 @@ import { BLOCK_LABELS } from '@/domain/pages/blocks';
 import { removeBlock } from '@/domain/pages/editing';
 import { problemsBeyondBlanks, type Problem } from '@/domain/pages/problems';
 import { SAMPLE_TEST } from '@/domain/pages/schema';
+import { BLANK_EXAMPLES } from '@/domain/pages/templates/examples';
 import { useSession } from '@/hooks/core/useSession';
 import type { PageEditing } from '@/hooks/usePageEditor';
 import type { PagePublishing } from '@/hooks/usePagePublishing';
@@ -14,10 +15,12 @@ import { BLOCK_ICONS } from './blockKinds';
 
 function BlankField({ blank, onChange }: { blank: string; onChange: (answer: string) => void }) {
   const [answer, setAnswer] = useState('');
+  const example = BLANK_EXAMPLES[blank];
   return (
     <TextField
       label={blankLabel(blank)}
       kind={blank.includes('link') ? 'link' : 'text'}
+      placeholder={example && `Such as ${example}`}
       autoCapitalize="none"
       value={answer}
       onChange={(text) => {

@@ -21,7 +21,7 @@ export const consultation = template(
       }),
     }),
     sampleTestimonial(
-      'I came with a muddle and left knowing exactly what to do first. It was the most useful half hour of my year.',
+      'I came in overwhelmed and left knowing exactly what to do first. It was the most useful half hour of my year.',
     ),
     newBlock('form', {
       title: 'Book your free call',
@@ -29,13 +29,13 @@ export const consultation = template(
       questions: [question('long', 'What would you like help with?')],
       tags: ['consultation'],
       buttonLabel: 'Request my call',
-      thanks: "We'll be in touch within one working day to find a time that suits you.",
+      thanks: "We'll be in touch within one business day to find a time that suits you.",
     }),
     newBlock('faq', {
       items: items({
         'Is it really free?': "Yes. There's no charge, and nothing to sign.",
         'How should I prepare?': "Think of the one thing you'd most like to change. That's all.",
-        'What happens afterwards?': "If we can help, we'll send a proposal. The rest is up to you.",
+        'What happens afterward?': "If we can help, we'll send a proposal. The rest is up to you.",
       }),
     }),
   ],

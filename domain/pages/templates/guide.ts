@@ -23,7 +23,7 @@ export const guide = template(
     sampleTestimonial('Ten minutes with this guide answered what weeks of searching had not.'),
     newBlock('form', {
       title: 'Get your copy',
-      text: "It's free, and you can start reading straight away.",
+      text: "It's free, and you can start reading right away.",
       fields: { name: 'required', email: 'required', phone: 'off' },
       tags: ['guide'],
       buttonLabel: 'Get the guide',

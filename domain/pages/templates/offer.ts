@@ -24,11 +24,11 @@ export const offer = template(
       items: items({
         'Claim it': 'Leave your details and we hold the offer in your name.',
         'Pick a time': "We'll get in touch to find a slot that fits your week.",
-        'Enjoy it': 'The saving comes off your bill. There is no code to remember.',
+        'Enjoy it': 'The discount comes off your bill. There is no code to remember.',
       }),
     }),
     newBlock('faq', {
-      title: 'The small print',
+      title: 'The fine print',
       items: items({
         'Who can claim it?': "Anyone who hasn't been to us before, once each.",
         'When does it end?': 'Claim it by [last day]. Your visit can be after that.',

@@ -15,7 +15,7 @@ export const quote = template(
     newBlock('benefits', {
       title: 'No surprises, start to finish',
       items: items({
-        'The price in writing': 'Labour and materials, line by line, before any work begins.',
+        'The price in writing': 'Labor and materials, line by line, before any work begins.',
         'A date you can plan on': 'We agree on a start day and tell you at once if anything moves.',
         'A tidy finish': 'We clear up and walk through the work with you before we call it done.',
       }),
@@ -35,13 +35,13 @@ export const quote = template(
       ],
       tags: ['quote'],
       buttonLabel: 'Get my free quote',
-      thanks: "We've got the details, and will come back to you within one working day.",
+      thanks: "We've got the details, and will come back to you within one business day.",
     }),
     newBlock('faq', {
       items: items({
         'Do you need to visit first?': "For bigger jobs, yes. We'll arrange a time that suits you.",
         'Can the price change?': 'Only if the job does, and never before you have agreed to it.',
-        'Which areas do you cover?': 'We work in and around [your town]. Further out? Just ask.',
+        'Which areas do you cover?': 'We work in and around [your town]. Farther out? Just ask.',
       }),
     }),
   ],

@@ -19,7 +19,7 @@ h1,h2{line-height:1.12;text-wrap:balance}
 h1{font-size:clamp(36px,6vw,56px)}
 h2{font-size:clamp(28px,4vw,40px)}
 a{color:var(--link);text-underline-offset:3px}
-p,blockquote{white-space:pre-line}
+p,blockquote{white-space:pre-line;text-wrap:pretty}
 :focus-visible{outline:3px solid var(--link);outline-offset:2px}
 main img{display:block;max-width:100%;height:auto;margin-inline:auto;border-radius:var(--round)}
 .unseen{position:absolute;width:1px;height:1px;padding:0;overflow:hidden;clip-path:inset(50%)}
@@ -43,7 +43,7 @@ dd strong{display:block}
 .alone{display:grid;padding:0}
 ${WIDE}{
 .paired{grid-template-columns:1fr 460px;align-items:start;padding-top:40px}
-.paired .bare{padding-top:40px}
+.paired .bare{min-height:520px}
 .paired .words .cta{display:none}
 .solo .pictured{grid-template-columns:1.1fr 1fr}}`;
 

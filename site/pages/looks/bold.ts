@@ -1,4 +1,4 @@
-import { inkOn, readableOn } from '../../colors';
+import { groundOf, inkOn, isNeutral, readableOn } from '../../colors';
 import { WIDE } from './base';
 import type { LookStyle } from './look';
 
@@ -11,7 +11,9 @@ const NARROW_FONTS =
 /** Loud as a poster: a slab of the brand's colour, tall capitals and a near-black page. */
 export const bold: LookStyle = {
   colorsFor(brand) {
-    const glow = readableOn(CARD, brand, GLOW_CONTRAST);
+    const stage = groundOf(brand);
+    // A grey button would look disabled.
+    const glow = isNeutral(brand) ? '#ffffff' : readableOn(CARD, brand, GLOW_CONTRAST);
     return {
       page: '#101113',
       card: CARD,
@@ -19,9 +21,9 @@ export const bold: LookStyle = {
       soft: '#bfc2c9',
       link: glow,
       error: '#fca5a5',
-      stage: brand,
-      onStage: inkOn(brand),
-      softOnStage: inkOn(brand),
+      stage,
+      onStage: inkOn(stage),
+      softOnStage: inkOn(stage),
       button: glow,
       onButton: inkOn(glow),
       line: '#33353b',

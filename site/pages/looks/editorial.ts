@@ -1,9 +1,12 @@
-import { inkOn, readableOn } from '../../colors';
+import { buttonColorsOf, readableOn } from '../../colors';
 import { SANS_FONTS } from '../../document';
 import { WIDE } from './base';
 import type { LookStyle } from './look';
 
 const PAPER = '#f8f3e9';
+const INK = '#221e19';
+// Just enough for the arch to show when the brand's colour is pale.
+const ORNAMENT_CONTRAST = 1.4;
 const SERIF_FONTS = "'Iowan Old Style','Palatino Linotype',Palatino,P052,Georgia,serif";
 
 /** Calm and bookish: warm paper, a serif, fine rules and headings in the margin. */
@@ -11,18 +14,17 @@ export const editorial: LookStyle = {
   colorsFor: (brand) => ({
     page: PAPER,
     card: '#fffdf8',
-    ink: '#221e19',
+    ink: INK,
     soft: '#574f44',
     link: readableOn(PAPER, brand),
     error: '#a61b1b',
     stage: PAPER,
-    onStage: '#221e19',
+    onStage: INK,
     softOnStage: '#574f44',
-    button: brand,
-    onButton: inkOn(brand),
+    ...buttonColorsOf(brand, INK),
     line: '#d9cfbc',
     outline: '#8a7f6d',
-    ornament: brand,
+    ornament: readableOn(PAPER, brand, ORNAMENT_CONTRAST),
   }),
   css: `
 html{--round:0px}

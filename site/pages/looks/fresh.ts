@@ -1,8 +1,10 @@
 import { hsla, parseToHsla, toHex } from 'color2k';
 
-import { inkOn, readableOn } from '../../colors';
+import { buttonColorsOf, readableOn } from '../../colors';
 import { WIDE } from './base';
 import type { LookStyle } from './look';
+
+const INK = '#14171a';
 
 /** Light and friendly: a tinted stage, centred words, round cards and pill buttons. */
 export const fresh: LookStyle = {
@@ -13,15 +15,14 @@ export const fresh: LookStyle = {
     return {
       page: '#ffffff',
       card: '#ffffff',
-      ink: '#14171a',
+      ink: INK,
       soft: '#454b54',
       link: readableOn(stage, brand),
       error: '#b91c1c',
       stage,
-      onStage: '#14171a',
+      onStage: INK,
       softOnStage: '#454b54',
-      button: brand,
-      onButton: inkOn(brand),
+      ...buttonColorsOf(brand, INK),
       line: '#e5e7ea',
       outline: '#858b94',
       ornament: tint(0.9),
@@ -35,14 +36,13 @@ h1,h2{font-weight:800;letter-spacing:-.028em}
 .alone .stage{border-radius:0}
 .words :is(h1,h2){font-size:clamp(38px,5.4vw,58px);line-height:1.05}
 .solo .bare{max-width:820px;margin-inline:auto;text-align:center}
-.solo .bare .lead{margin-inline:auto}
+.solo .bare .lead{margin-inline:auto;text-wrap:balance}
 .solo .bare .facts{justify-content:center}
 .eyebrow{display:inline-block;padding:8px 16px;border-radius:20px;background:var(--card);color:var(--link)}
 .cta{border-radius:32px;box-shadow:0 10px 24px -12px var(--link)}
 .benefits h2,.faq h2{text-align:center}
 .benefits li{padding:28px;border:1px solid var(--line);border-radius:var(--round);background:radial-gradient(circle at 48px 46px,var(--stage) 22px,#0000 23px)}
 .benefits li::before{content:"";display:block;width:10px;height:19px;margin:6px 0 28px 14px;border:solid var(--link);border-width:0 3px 3px 0;transform:rotate(45deg)}
-
 .testimonial figure{padding:clamp(32px,7vw,80px) clamp(24px,10vw,140px);border-radius:32px;background:var(--button);color:var(--onButton);text-align:center}
 blockquote{font-weight:600;letter-spacing:-.015em;text-wrap:balance}
 .testimonial figcaption{margin-top:20px;color:inherit}
