@@ -118,6 +118,8 @@ test('cancelling a guest gives their seat to the one who waits', async () => {
   await tap(/Ann/);
   await tap('Cancel registration');
   await tap('Cancel it');
+  await expectText('Cancelled');
+  await tap('Close');
 
   await expectText('Waiting 0');
   expect(await guest('Ben')).toMatchObject({ status: 'going' });

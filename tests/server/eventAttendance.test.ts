@@ -1,11 +1,11 @@
-import { describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 
 import { JOIN_URL, publishEvent } from '@/dev/server/events';
 import { publishSequence } from '@/dev/server/sequences';
 import { HOUR, MINUTE } from '@/domain/core/time';
 import type { EventContent } from '@/domain/events/types';
 
-import { addFollowUp, emailOf, startEvent, type TestEvent } from '../support/events';
+import { addFollowUp, emailOf, startEvent, stopEvents, type TestEvent } from '../support/events';
 import { email, text } from '../support/sequences';
 
 async function startAtTheDoor(guests = ['Ann'], details?: Partial<EventContent>) {
@@ -35,7 +35,9 @@ const finish = ({ business, eventId }: TestEvent) =>
 const join = async (event: TestEvent, name: string) =>
   event.world.postForm(`${await event.ticketOf(name)}/join`);
 
-describe('the door', () => {
+afterAll(stopEvents);
+
+describe.concurrent('the door', () => {
   test('of two devices that scan one ticket at once, only one lets it in', async () => {
     const event = await startAtTheDoor();
 
@@ -122,7 +124,7 @@ describe('the door', () => {
   });
 });
 
-describe('joining online', () => {
+describe.concurrent('joining online', () => {
   test('long before the start, Join leads to the link and marks nothing', async () => {
     const event = await startEvent();
     await event.signUp('Ann');
@@ -157,7 +159,7 @@ describe('joining online', () => {
   });
 });
 
-describe('the follow-up', () => {
+describe.concurrent('the follow-up', () => {
   test('those who came and those who did not get different ones', async () => {
     const event = await startAtTheDoor(['Ann', 'Ben']);
     await event.world.deliver();
@@ -234,7 +236,7 @@ describe('the follow-up', () => {
   });
 });
 
-test('registration, cancellation and attendance are on the timeline', async () => {
+test.concurrent('registration, cancellation and attendance are on the timeline', async () => {
   const event = await startAtTheDoor();
   await event.cancel('Ann');
   await event.signUp('Ann');

@@ -1,12 +1,10 @@
-import { describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 
-import { JOIN_URL, publishEvent } from '@/dev/server/events';
+import { JOIN_URL } from '@/dev/server/events';
 import { DAY, HOUR, instantAt, MINUTE } from '@/domain/core/time';
 import { DEFAULT_REMINDERS } from '@/domain/events/reminders';
-import { ticketUrlOf } from '@/functions/src/events/ticketLinks';
 
-import { emailOf, parseCalendar, startEvent } from '../support/events';
-import { startWorld } from '../support/world';
+import { emailOf, parseCalendar, startEvent, stopEvents } from '../support/events';
 
 const PHONE = '+14155550132';
 const CONFIRMATION = "You're registered: Open day";
@@ -20,7 +18,9 @@ async function startWithAnn(...options: Parameters<typeof startEvent>) {
   return event;
 }
 
-describe('confirmations', () => {
+afterAll(stopEvents);
+
+describe.concurrent('confirmations', () => {
   test('with consent, the personal link comes by text too', async () => {
     const event = await startEvent();
 
@@ -58,20 +58,14 @@ describe('confirmations', () => {
   });
 });
 
-describe('calendar files', () => {
+describe.concurrent('calendar files', () => {
   test('2027-03-15 17:00 in Los Angeles starts at 2027-03-16T00:00Z and has an end', async () => {
-    const world = await startWorld();
-    world.clock.set('2027-03-01T00:00Z');
-    const business = await world.createBusiness();
     const timezone = 'America/Los_Angeles';
     const startAt = instantAt('2027-03-15', timezone, '17:00');
-    const { url } = await publishEvent(business, { timezone, startAt, endAt: startAt + HOUR });
-    await world.postForm(url, { name: 'Ann', email: emailOf('Ann') });
-    const [ann] = await business.list('registrations');
+    const event = await startEvent({ timezone, startAt, endAt: startAt + HOUR });
+    await event.signUp('Ann');
 
-    const file = await world.fetch(
-      `${ticketUrlOf(await business.tenant(), ann?.id ?? '')}/event.ics`,
-    );
+    const file = await event.world.fetch(`${await event.ticketOf('Ann')}/event.ics`);
 
     expect(file.headers.get('content-type')).toContain('text/calendar');
     expect(parseCalendar(await file.text())).toMatchObject({
@@ -114,7 +108,7 @@ describe('calendar files', () => {
   });
 });
 
-describe('reminders', () => {
+describe.concurrent('reminders', () => {
   test('each goes once, however many jobs run at once', async () => {
     const event = await startWithAnn();
 
@@ -173,7 +167,7 @@ describe('reminders', () => {
     await event.sendDueAt(event.startAt);
 
     expect(await event.business.list('messages', { subject: HOUR_REMINDER })).toMatchObject([
-      { status: 'failed', reason: 'It was too late to send this' },
+      { status: 'withdrawn', reason: 'It was too late to send this' },
     ]);
   });
 
@@ -219,7 +213,7 @@ describe('reminders', () => {
   });
 });
 
-describe('changes of plan', () => {
+describe.concurrent('changes of plan', () => {
   test('a new place is announced to those who wait as well', async () => {
     const event = await startEvent({ capacity: 1, hasWaitlist: true });
     await event.signUpInOrder('Ann', 'Ben');
@@ -240,21 +234,24 @@ describe('changes of plan', () => {
   });
 });
 
-test('a message to a group reaches that group once, even if it is asked for twice', async () => {
-  const event = await startEvent({ capacity: 1, hasWaitlist: true });
-  await event.signUpInOrder('Ann', 'Ben');
-  const send = () =>
-    event.business.member.call('messageGuests', {
-      eventId: event.eventId,
-      messageId: 'one',
-      group: 'waiting',
-      channel: 'email',
-      subject: 'Hold on, {{first_name}}',
-      body: 'More seats are coming.',
-    });
+test.concurrent(
+  'a message to a group reaches that group once, even if it is asked for twice',
+  async () => {
+    const event = await startEvent({ capacity: 1, hasWaitlist: true });
+    await event.signUpInOrder('Ann', 'Ben');
+    const send = () =>
+      event.business.member.call('messageGuests', {
+        eventId: event.eventId,
+        messageId: 'one',
+        group: 'waiting',
+        channel: 'email',
+        subject: 'Hold on, {{first_name}}',
+        body: 'More seats are coming.',
+      });
 
-  await Promise.all([send(), send()]);
+    await Promise.all([send(), send()]);
 
-  expect((await event.subjectsQueuedFor('Ben')).slice(1)).toEqual(['Hold on, Ben']);
-  expect(await event.subjectsQueuedFor('Ann')).toEqual([CONFIRMATION]);
-});
+    expect((await event.subjectsQueuedFor('Ben')).slice(1)).toEqual(['Hold on, Ben']);
+    expect(await event.subjectsQueuedFor('Ann')).toEqual([CONFIRMATION]);
+  },
+);

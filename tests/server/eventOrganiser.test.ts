@@ -1,11 +1,11 @@
-import { describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 
 import { publishEvent, saveEvent } from '@/dev/server/events';
 import { DAY, HOUR } from '@/domain/core/time';
 import { repeatOf } from '@/domain/events/content';
 import { statusOf } from '@/domain/pages/status';
 
-import { addFollowUp, emailOf, startEvent, type TestEvent } from '../support/events';
+import { addFollowUp, emailOf, startEvent, stopEvents, type TestEvent } from '../support/events';
 
 const QUESTION = {
   id: 'diet',
@@ -34,7 +34,9 @@ async function fillGuestList({ world, business, signUp, guest }: TestEvent, leng
   await batch.commit();
 }
 
-describe('publishing', () => {
+afterAll(stopEvents);
+
+describe.concurrent('publishing', () => {
   test('edits stay in the draft until they are published', async () => {
     const event = await startEvent();
 
@@ -91,7 +93,7 @@ describe('publishing', () => {
   });
 });
 
-describe('a duplicate of a past event', () => {
+describe.concurrent('a duplicate of a past event', () => {
   test('gets the sign-ups that come to the old address', async () => {
     const event = await startEvent();
     const repeat = await publishRepeatOf(event);
@@ -112,7 +114,7 @@ describe('a duplicate of a past event', () => {
   });
 });
 
-describe('the guest list', () => {
+describe.concurrent('the guest list', () => {
   test('any member can add a contact, even after sign-ups have closed', async () => {
     const event = await startEvent();
     await event.change({ closesAt: event.world.clock.now() });

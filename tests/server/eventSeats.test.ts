@@ -1,15 +1,17 @@
-import { describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 
 import { JOIN_URL } from '@/dev/server/events';
 import { HOUR, MINUTE } from '@/domain/core/time';
 import { DAILY_CONFIRMATIONS } from '@/domain/events/registration';
 
-import { emailOf, startEvent, type TestEvent } from '../support/events';
+import { emailOf, startEvent, stopEvents, type TestEvent } from '../support/events';
 
 const PHONE = '+14155550132';
 const WITH_WAITLIST = { capacity: 1, hasWaitlist: true };
 
-describe('seats', () => {
+afterAll(stopEvents);
+
+describe.concurrent('seats', () => {
   test('of 50 sign-ups at once for 10 seats, 10 get in and 40 see "Event full"', async () => {
     const event = await startEvent({ capacity: 10 });
 
@@ -81,7 +83,7 @@ describe('seats', () => {
   });
 });
 
-describe('signing up again', () => {
+describe.concurrent('signing up again', () => {
   test('ten identical sign-ups at once take one seat and send few confirmations', async () => {
     const event = await startEvent({ capacity: 1 });
 
@@ -114,7 +116,7 @@ describe('signing up again', () => {
   });
 });
 
-describe('a deleted contact', () => {
+describe.concurrent('a deleted contact', () => {
   async function deleteContactOf({ business, guest }: TestEvent, name: string) {
     const { contactId } = await guest(name);
     await business.owner.call('deleteContact', { contactId });
@@ -144,7 +146,7 @@ describe('a deleted contact', () => {
   });
 });
 
-describe('the waitlist', () => {
+describe.concurrent('the waitlist', () => {
   test('when the first of two who wait is promoted and then cancels, the second is promoted', async () => {
     const event = await startEvent(WITH_WAITLIST);
     await event.signUpInOrder('Ann', 'Ben', 'Cai');

@@ -1,13 +1,13 @@
 import { readFile } from 'node:fs/promises';
 
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from 'playwright';
-import { expect, test } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 
 import { MINUTE } from '@/domain/core/time';
 
+import { findViolations } from '../support/accessibility';
 import { openBrowserPage } from '../support/browser';
-import { emailOf, parseCalendar, startEvent, type TestEvent } from '../support/events';
+import { emailOf, parseCalendar, startEvent, stopEvents, type TestEvent } from '../support/events';
 
 const IN_PERSON = { format: 'inPerson', venue: 'The Glasshouse, 12 Orchard Street' } as const;
 
@@ -30,6 +30,8 @@ async function openTicketFromEmail(page: Page, { world }: TestEvent, name: strin
   await page.getByRole('link').first().click();
   await page.waitForURL(/\/t\//);
 }
+
+afterAll(stopEvents);
 
 test('a guest registers, opens their ticket from the email and adds it to their calendar', async () => {
   const event = await startEvent(IN_PERSON);
@@ -118,6 +120,6 @@ test('a ticket has no accessibility faults, and fits a screen 320 wide', async (
 
   await page.goto(await event.ticketOf('Ann'));
 
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  expect(await findViolations(page)).toEqual([]);
   expect(await page.evaluate('document.documentElement.scrollWidth')).toBe(320);
 });

@@ -1,7 +1,9 @@
 import ICAL from 'ical.js';
 
+import { startDeployment } from '@/dev/server/deployment';
 import { publishEvent, registrationPage, saveEvent } from '@/dev/server/events';
 import { publishSequence } from '@/dev/server/sequences';
+import { DAY } from '@/domain/core/time';
 import type { EventContent } from '@/domain/events/types';
 import type { FormBlock } from '@/domain/pages/types';
 import type { EventTriggerKind } from '@/domain/sequences/types';
@@ -9,7 +11,7 @@ import { runEventChores } from '@/functions/src/events/chores/run';
 import { ticketUrlOf } from '@/functions/src/events/ticketLinks';
 
 import { email } from './sequences';
-import { startWorld } from './world';
+import type { World } from './world';
 
 export const emailOf = (name: string) => `${name.toLowerCase()}@example.com`;
 
@@ -29,9 +31,18 @@ export function parseCalendar(text: string) {
   };
 }
 
-/** A world with one published event, "Open day", whose guests go by their first names. */
+const worlds: World[] = [];
+
+/** For `afterAll`. Event tests run side by side, and then `onTestFinished` cannot tell them apart. */
+export async function stopEvents() {
+  await Promise.all(worlds.splice(0).map((world) => world.stop()));
+}
+
+/** A world with one published event, "Open day", a week ahead. Guests go by their first names. */
 export async function startEvent(details: Partial<EventContent> = {}, form?: Partial<FormBlock>) {
-  const world = await startWorld();
+  const world = await startDeployment();
+  worlds.push(world);
+  if (details.startAt) world.clock.set(details.startAt - 7 * DAY);
   const business = await world.createBusiness();
   const event = await publishEvent(business, details, form && registrationPage('Open day', form));
   const { eventId } = event;
