@@ -28,7 +28,7 @@ const MISSING = {
   short: 'Answer this question',
   long: 'Answer this question',
   choice: 'Choose one of the options',
-  checkbox: 'Tick this box to continue',
+  checkbox: 'Check this box to continue',
 };
 
 export function consentWordingOf(businessName: string): string {
@@ -116,7 +116,7 @@ function errorsWithoutEmail(
   phone: string | null,
   hasConsent: boolean,
 ): FieldErrors {
-  if (phone) return hasConsent ? {} : { [CONSENT_FIELD]: 'Tick this box so that we can text you' };
+  if (phone) return hasConsent ? {} : { [CONSENT_FIELD]: 'Check this box so that we can text you' };
   if (fields.email === 'off') return { phone: MISSING.phone };
   return { email: fields.phone === 'off' ? MISSING.email : 'Enter your email or phone number' };
 }

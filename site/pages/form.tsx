@@ -35,7 +35,7 @@ function Form({ block, scene }: { block: FormBlock; scene: Scene }) {
     <form method="post" action={`#${FORM_ANCHOR}`}>
       {Object.keys(state.errors).length > 0 && (
         <p className="error" role="alert">
-          Nearly there. Please check what is marked below.
+          Nearly there. {state.errors[HIDDEN_INPUTS.trap] ?? 'Please check what is marked below.'}
         </p>
       )}
       {CONTACT_FIELDS.filter((name) => fields[name] !== 'off').map((name) => (
@@ -60,9 +60,10 @@ function Form({ block, scene }: { block: FormBlock; scene: Scene }) {
       {block.questions.map((question) => (
         <QuestionInput question={question} state={state} />
       ))}
-      <label className="unseen" aria-hidden="true">
+      {/* Autofill skips a hidden field, where it may fill one that is only out of sight. */}
+      <label hidden>
         Leave this empty
-        <input name={HIDDEN_INPUTS.trap} tabIndex={-1} autoComplete="off" />
+        <input name={HIDDEN_INPUTS.trap} autoComplete="off" />
       </label>
       <input type="hidden" name={HIDDEN_INPUTS.version} value={state.version} />
       <input type="hidden" name={HIDDEN_INPUTS.source} value={state.trafficSource ?? ''} />

@@ -46,6 +46,14 @@ test('bots, link previews, prefetches and the team are not views', async () => {
   expect(await business.list('pageStats')).toEqual([]);
 });
 
+test('a crowd of views is counted exactly', async () => {
+  const { world, business, url } = await startWithPage();
+
+  await Promise.all(Array.from({ length: 20 }, () => world.fetch(url, { headers: PHONE_BROWSER })));
+
+  expect(await business.list('pageStats')).toMatchObject([{ views: 20 }]);
+});
+
 test('a crowd of sign-ups is counted exactly', async () => {
   const { business, submit } = await startWithPage();
 

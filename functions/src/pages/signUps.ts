@@ -6,9 +6,10 @@ import { MINUTE } from '@/domain/core/time';
 import type { Entry, FormBlock, PageVersion, Submission } from '@/domain/pages/types';
 
 import { logActivity } from '../contacts/activities';
-import { atomically, type Changes } from '../core/changes';
+import type { Changes } from '../core/changes';
 import { doc, read } from '../core/documents';
 import type { Tenant } from '../core/server';
+import { atomicallyInBulk } from '../core/sharedCommit';
 import { idFrom } from '../core/tokens';
 import { admitContact } from '../intake/admitContact';
 import { signalSequences, type Signal } from '../sequences/signals';
@@ -81,7 +82,7 @@ export function recordSignUp(tenant: Tenant, signUp: SignUp): Promise<void> {
   const { version, entry } = signUp;
   // The same for a double tap, which so makes one submission.
   const id = idFrom(version.id, JSON.stringify(entry), Math.floor(tenant.now() / REPEAT_WINDOW));
-  return atomically(tenant, async (changes) => {
+  return atomicallyInBulk(tenant, async (changes) => {
     const [earlier, { contact, signals }] = await Promise.all([
       read(doc(tenant, 'submissions', id)),
       admitSignUp(tenant, changes, signUp),

@@ -9,8 +9,9 @@ import { HIDDEN_INPUTS } from '@/site/pages/scene';
 import { sendPage } from '../core/http';
 import type { Tenant } from '../core/server';
 import { signUpForEvent } from '../events/eventPage';
+import { queryOf, readPostedFields } from './fields';
 import { recordSignUp, type SignUp } from './signUps';
-import { sceneOf, sourceOf, textsIn, versionSeen, type Visit } from './visits';
+import { sceneOf, sourceOf, versionSeen, type Visit } from './visits';
 
 async function accept(tenant: Tenant, signUp: SignUp) {
   if (showsEvent(signUp.version.content)) return signUpForEvent(tenant, signUp);
@@ -27,7 +28,7 @@ function nextUrlOf(pageUrl: string, { form, version }: SignUp, isWaiting: boolea
 /** A good post is answered with a redirect, so that reloading what follows submits nothing. */
 export async function takeForm(visit: Visit) {
   const { tenant, request, response, url } = visit;
-  const typed = textsIn(request.body);
+  const typed = await readPostedFields(request);
   const version = await versionSeen(visit, typed[HIDDEN_INPUTS.version]);
   const form = formOf(version.content);
   if (!form) throw new Refusal('not-found', 'This page has no form');
@@ -41,8 +42,8 @@ export async function takeForm(visit: Visit) {
     sendPage(response, renderPage({ ...(await sceneOf(tenant, version)), formState }), status);
   }
 
-  // Only a bot fills the trap. It is thanked like anyone else, so that it learns nothing.
-  if (typed[HIDDEN_INPUTS.trap]) return response.redirect(303, nextUrlOf(url, signUp, false));
+  // Autofill can spring the trap as well as a bot, so the form comes back with the trap empty.
+  if (typed[HIDDEN_INPUTS.trap]) errors[HIDDEN_INPUTS.trap] = 'Please send this once more.';
   if (Object.keys(errors).length > 0) return showAgain(422);
   const outcome = await accept(tenant, signUp);
   if (outcome === 'refused') return showAgain(409);
@@ -50,7 +51,7 @@ export async function takeForm(visit: Visit) {
 }
 
 export async function showThanks(visit: Visit) {
-  const query = textsIn(visit.request.query);
+  const query = queryOf(visit.request);
   const scene = await sceneOf(visit.tenant, await versionSeen(visit, query.version));
   sendPage(visit.response, renderThanks(scene, Boolean(scene.event && query.waiting)));
 }

@@ -12,6 +12,7 @@ import { collectionAt, doc, docIn, readData } from '../core/documents';
 import type { Server, Tenant } from '../core/server';
 import { findTenant, findWorkspaceId } from '../core/tenants';
 import { readEventView } from '../events/eventPage';
+import { queryOf } from './fields';
 
 type PageParams = Record<'workspace' | 'slug', string>;
 
@@ -26,13 +27,6 @@ export interface Visit {
 
 function noSuchPage() {
   return new Refusal('not-found', 'This page has been taken down, or its address is mistyped');
-}
-
-/** A parsed query or form can hold lists and objects too. No input of ours sends those. */
-export function textsIn(parsed: unknown): Record<string, string> {
-  const isForm = typeof parsed === 'object' && parsed !== null && !Buffer.isBuffer(parsed);
-  const entries = isForm ? Object.entries(parsed) : [];
-  return Object.fromEntries(entries.filter(([, value]) => typeof value === 'string'));
 }
 
 /** The workspace and the page are read in one round trip. */
@@ -82,5 +76,5 @@ export async function sceneOf(tenant: Tenant, { pageId, content }: PageVersion):
 export function sourceOf({ tenant, request }: Visit): string | null {
   const { publicUrl } = tenant.settings;
   const referrer = request.get('referer') ?? '';
-  return trafficSourceOf({ query: textsIn(request.query), referrer, publicUrl });
+  return trafficSourceOf({ query: queryOf(request), referrer, publicUrl });
 }
