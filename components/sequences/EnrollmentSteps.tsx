@@ -12,6 +12,7 @@ import { STEP_TILES } from './looks';
 
 const MESSAGE_PILLS: Record<OutboundMessage['status'], PillProps> = {
   queued: { label: 'Queued', tone: 'amber' },
+  withdrawn: { label: 'Skipped', tone: 'grey' },
   sent: { label: 'Sent', tone: 'green' },
   delivered: { label: 'Delivered', tone: 'green' },
   failed: { label: 'Failed', tone: 'red' },

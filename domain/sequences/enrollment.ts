@@ -52,15 +52,14 @@ export function hasReachedGoal(contact: Contact, goals: Goal[]): boolean {
   );
 }
 
-/** Why the contact cannot enter now, to follow their name. `earlier` are theirs in this sequence. */
+/** Why a contact cannot enter now, to follow their name. `earlier` are theirs in this sequence. */
 export function whyNotEnter(
   sequence: LiveSequence,
-  contact: Contact,
   earlier: Enrollment[],
-  { mayRepeat, now }: { mayRepeat: boolean; now: Instant },
+  { isAtGoal, mayRepeat, now }: { isAtGoal: boolean; mayRepeat: boolean; now: Instant },
 ): string | null {
   if (earlier.some(({ status }) => status === 'active')) return 'is already in this sequence';
-  if (hasReachedGoal(contact, sequence.goals)) return 'has already reached its goal';
+  if (isAtGoal) return 'has already reached its goal';
   const isRecent = earlier.some(({ createdAt }) => now - createdAt < SHORTEST_TIME_BETWEEN_ENTRIES);
   const isWelcome = earlier.length === 0 || mayRepeat || (sequence.allowsReentry && !isRecent);
   return isWelcome ? null : 'has been through this sequence';
@@ -81,6 +80,14 @@ export function planned(
     aheadStepIds: ahead.map(({ id }) => id),
     nextRunAt: ahead[0] ? whenStepRuns(sequence, enrollment, ahead[0], time) : time.now,
   };
+}
+
+/** The next step keeps its distance from when a message really went, not when it was queued. */
+export function withSendTime(enrollment: Enrollment, messageId: string, at: Instant): Enrollment {
+  const history = enrollment.history.map((record) =>
+    record.messageId === messageId ? { ...record, at } : record,
+  );
+  return { ...enrollment, history };
 }
 
 export function completed(enrollment: Enrollment, now: Instant): Enrollment {

@@ -1,4 +1,6 @@
-import type { CountKey, Enrollment, SequenceStats, StepRecord } from './types';
+import type { OutboundMessage } from '@/domain/messages/types';
+
+import type { CountKey, Enrollment, SequenceStats, StepCount, StepRecord } from './types';
 
 /** Counts are spread over this many documents, since each takes only so many writes a second. */
 export const STATS_SHARDS = 4;
@@ -13,7 +15,21 @@ export function totalEntered(count: Results): number {
   return count('active') + count('completed') + count('stopped');
 }
 
-// A message counts as sent or failed by its own status, which its record does not know.
+const COUNTED_AS: Record<OutboundMessage['status'], StepCount | null> = {
+  queued: null,
+  withdrawn: 'skipped',
+  sent: 'sent',
+  delivered: 'sent',
+  failed: 'failed',
+};
+
+/** The count, if any, to which a step's message adds one while it has this status. */
+export function countsOfMessage(stepId: string, status: OutboundMessage['status']): CountKey[] {
+  const count = COUNTED_AS[status];
+  return count ? [`step:${stepId}:${count}`] : [];
+}
+
+// A message counts by its own status, which its record does not know.
 function countsOfRecord({ stepId, channel, skipReason, responses }: StepRecord): CountKey[] {
   if (skipReason !== null) return [`step:${stepId}:skipped`];
   if (channel === 'task') return [`step:${stepId}:sent`];

@@ -6,23 +6,27 @@ import { email, startEnrolled, startSequence, text } from '../support/sequences'
 import { startWorld } from '../support/world';
 
 describe('publishing', () => {
-  test.each([
-    [
-      {},
-      [email('A'), email('B', 1, { body: 'Hi {{nickname}}' })],
-      'Step 2 has an unknown field: {{nickname}}',
-    ],
-    [{ postalAddress: '' }, [email('A')], 'postal address'],
-    [{ number: false }, [text('A')], 'Choose a business number'],
-    [{}, [email('A'), email('A')], 'an id of its own'],
-    [{}, [null], 'steps[0]'],
-  ])('with %j is refused, naming the cause (%#)', async (details, steps, cause) => {
-    const business = await (await startWorld()).createBusiness(details);
+  test('is refused for a faulty draft or a missing setting, naming the cause', async () => {
+    const business = await (
+      await startWorld()
+    ).createBusiness({ postalAddress: '', number: false });
+    const causes = {
+      'Step 2 has an unknown field: {{nickname}}': [
+        email('A'),
+        email('B', 1, { body: 'Hi {{nickname}}' }),
+      ],
+      'postal address': [email('A')],
+      'Choose a business number': [text('A')],
+      'an id of its own': [email('A'), email('A')],
+      'steps[0]': [null],
+    };
 
-    await expect(publishSequence(business, { steps })).rejects.toMatchObject({
-      name: 'Refusal',
-      message: expect.stringContaining(cause),
-    });
+    for (const [cause, steps] of Object.entries(causes)) {
+      await expect(publishSequence(business, { steps })).rejects.toMatchObject({
+        name: 'Refusal',
+        message: expect.stringContaining(cause),
+      });
+    }
   });
 
   test('is refused while a step links to a page that is not published', async () => {

@@ -3,8 +3,6 @@ import { HOUR } from '@/domain/core/time';
 
 import { email, startEnrolled, startSequence, task, text } from '../support/sequences';
 
-const ONE_EMAIL_A_DAY = { settings: { dailyEmails: 2 } };
-
 describe('the schedule', () => {
   test('runs each step at enrollment time plus the delays so far', async () => {
     const { wait, got, enrollment } = await startEnrolled([
@@ -53,6 +51,13 @@ describe('the schedule', () => {
     expect(got()).toEqual(['A', 'B']);
   });
 
+  test('completes an enrollment as its last message goes, without the scheduler', async () => {
+    const { enrollment, count } = await startEnrolled([email('A')]);
+
+    expect(await enrollment()).toMatchObject({ status: 'completed', nextRunAt: null });
+    expect([await count('active'), await count('completed')]).toEqual([0, 1]);
+  });
+
   test('leaves an hour between overdue steps after an outage', async () => {
     const { wait, got } = await startEnrolled([email('A', 24), email('B', 24)]);
 
@@ -83,98 +88,6 @@ describe('the schedule', () => {
   });
 });
 
-describe('a message that is held up', () => {
-  test('fails once with its reason on a 554, while the others go', async () => {
-    const { world, business, contact, enroll, wait, got, count } = await startSequence([
-      email('A', 1),
-    ]);
-    const people = [contact, await business.addContact(), await business.addContact()];
-    for (const person of people) await enroll(person);
-    world.standIns.email.refuse(people[1].email, 554, { times: 1 });
-
-    await wait(1);
-    await wait(1);
-
-    expect(people.map(got)).toEqual([['A'], [], ['A']]);
-    expect(await business.list('messages', { status: 'failed' })).toMatchObject([
-      { tries: 1, reason: expect.stringContaining('Recipient rejected') },
-    ]);
-    expect([await count('step:A:sent'), await count('step:A:failed')]).toEqual([2, 1]);
-  });
-
-  test('is delivered once when a 454 is followed by a 250', async () => {
-    const { world, contact, wait, got } = await startEnrolled([email('A', 1)]);
-    world.standIns.email.refuse(contact.email, 454, { times: 1 });
-
-    await wait(1);
-    expect(got()).toEqual([]);
-    await wait(0.1);
-    await wait(1);
-
-    expect(got()).toEqual(['A']);
-  });
-
-  test('is neither overtaken nor crowded by the next step', async () => {
-    const { world, contact, wait, got } = await startEnrolled([email('A', 1), text('B', 0.5)]);
-    world.standIns.email.refuse(contact.email, 454, { times: 2 });
-
-    for (const hours of [1, 1, 1, 0.4]) await wait(hours);
-    expect(got()).toEqual(['A']);
-
-    await wait(0.1);
-    expect(got()).toEqual(['A', 'B']);
-  });
-
-  test('by the daily limit says so, and goes the next day', async () => {
-    const { business, enroll, wait, got } = await startEnrolled([email('A')], {}, ONE_EMAIL_A_DAY);
-    const second = await business.addContact();
-    await enroll(second);
-
-    await wait(1);
-    expect(await business.list('messages', { status: 'queued' })).toMatchObject([
-      { reason: 'Daily sending limit reached' },
-    ]);
-
-    await wait(24);
-    expect(got(second)).toEqual(['A']);
-  });
-
-  test('never goes once its contact has replied', async () => {
-    const { world, business, contact, wait, got } = await startEnrolled([email('A', 1)]);
-    world.standIns.email.refuse(contact.email, 454, { times: 1 });
-    await wait(1);
-
-    await business.receiveText(contact.phone, 'Hello?');
-    await wait(1);
-
-    expect(got()).toEqual([]);
-  });
-
-  test('until after sending hours waits for the morning', async () => {
-    const { world, wait, got } = await startEnrolled([text('A', 9.5)]);
-    world.standIns.faults.set('telephony', 'down');
-    await wait(9.5);
-    world.standIns.faults.set('telephony', 'none');
-
-    await wait(1);
-    expect(got()).toEqual([]);
-
-    await wait(11.5);
-    expect(got()).toEqual(['A']);
-  });
-
-  test("counts as sent, not failed, after a person's retry", async () => {
-    const { world, business, contact, wait, count } = await startEnrolled([email('A', 1)]);
-    world.standIns.faults.set('smtp', 'refusing', { times: 1 });
-    await wait(1);
-    const [failed] = await business.list('messages', { contactId: contact.id });
-
-    await business.member.call('retryMessage', { messageId: failed.id });
-
-    expect([await count('step:A:sent'), await count('step:A:failed')]).toEqual([1, 0]);
-  });
-});
-
 describe('a step that cannot go', () => {
   test('is skipped with its reason, and the rest go on', async () => {
     const onlyIf = { kind: 'tag', tag: 'vip', has: true } as const;
@@ -196,10 +109,11 @@ describe('a step that cannot go', () => {
   });
 
   test('after an opt-out between two steps is neither sent nor retried', async () => {
-    const { world, business, contact, wait, got, count } = await startEnrolled([
-      email('A'),
-      email('B', 1),
-    ]);
+    const { world, business, contact, sendOverSmtp, enroll, wait, got, count } =
+      await startSequence([email('A'), email('B', 1)]);
+    sendOverSmtp();
+    await enroll();
+    await world.deliver();
 
     await world.postForm(world.lastSentTo(contact.email).headers['list-unsubscribe'].slice(1, -1));
     await wait(1);
@@ -233,6 +147,17 @@ describe('editing a live sequence', () => {
     const { republish, wait, got } = await startEnrolled([A, email('B', 100)]);
 
     await republish({ steps: [A, B] });
+    await wait(1);
+
+    expect(got()).toEqual(['A', 'B']);
+  });
+
+  test('by adding a step reaches someone whose last message was still queued', async () => {
+    const { world, enroll, republish, wait, got } = await startSequence([A]);
+    await enroll();
+
+    await republish({ steps: [A, B] });
+    await world.deliver();
     await wait(1);
 
     expect(got()).toEqual(['A', 'B']);

@@ -2,7 +2,7 @@ import { fillContacts } from '@/dev/bench/harness/fill';
 import { publishEvent } from '@/dev/server/events';
 import { formPage, publishPage } from '@/dev/server/pages';
 import { publishSequence, saveSequence } from '@/dev/server/sequences';
-import { DAY, HOUR } from '@/domain/core/time';
+import { DAY, HOUR, MINUTE } from '@/domain/core/time';
 
 import { email, startEnrolled, startSequence, text } from '../support/sequences';
 
@@ -130,6 +130,19 @@ describe('an event', () => {
 
     expect(await enrollment()).toMatchObject({ stopReason: 'goal' });
   });
+
+  test('keeps someone who has a seat out of its invitations, until it is over', async () => {
+    const { world, enroll, register, enrollments } = await startWithEvent((rule) => ({
+      goals: [rule],
+    }));
+    await register();
+
+    await expect(enroll()).rejects.toThrow('has already reached its goal');
+
+    world.clock.advance(30 * DAY);
+    await enroll();
+    expect(await enrollments()).toHaveLength(1);
+  });
 });
 
 describe('enrolling by hand', () => {
@@ -170,7 +183,7 @@ describe('enrolling a group', () => {
   const LEADS = { requestId: 'leads', group: { kind: 'stage', stage: 'lead' } } as const;
 
   test('reaches each of its members once, across pages, and nobody else', async () => {
-    const { world, business, sequenceId, wait, count } = await startSequence([email('A', 24)]);
+    const { world, business, sequenceId, count } = await startSequence([email('A', 24)]);
     const createdAt = world.clock.now();
     await fillContacts(await business.tenant(), 112, (index) => ({
       createdAt,
@@ -183,7 +196,8 @@ describe('enrolling a group', () => {
       sequenceId,
       group: ON_VIP.triggers[0],
     });
-    await wait(0.1);
+    world.clock.advance(MINUTE);
+    await world.runMinuteJobs();
 
     expect(await count('active')).toBe(109);
   });

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import { instantProviders } from '@/dev/bench/harness/instantProviders';
 import { publishSequence } from '@/dev/server/sequences';
 import type { Contact } from '@/domain/contacts/types';
 import { HOUR } from '@/domain/core/time';
 import { newStep } from '@/domain/sequences/content';
 import { resultsOf } from '@/domain/sequences/results';
 import type { CountKey, SequenceContent, Step, StepChannel } from '@/domain/sequences/types';
+import { runDueEnrollments } from '@/functions/src/sequences/scheduler';
 
 import { startWithContact } from './messages';
 import type { startWorld } from './world';
@@ -27,13 +29,19 @@ export const email = stepsOn('email');
 export const text = stepsOn('sms');
 export const task = stepsOn('task');
 
-/** A world with one contact, Maya Chen, and one live sequence that she is not in yet. */
+/**
+ * A world with one contact, Maya Chen, and one live sequence that she is not in yet. Its emails go
+ * straight to the sent log, since an SMTP session takes longer than the rest of a step.
+ */
 export async function startSequence(
   steps: Step[],
   content: Partial<SequenceContent> = {},
   overrides?: Parameters<typeof startWorld>[0],
 ) {
   const { world, business, contact } = await startWithContact(overrides);
+  const { providers } = world.server;
+  const smtpMailer = providers.mailer;
+  providers.mailer = instantProviders(world).mailer ?? null;
   const sequenceId = await publishSequence(business, { steps, ...content });
   const enrollments = (of: Contact = contact) => business.list('enrollments', { contactId: of.id });
 
@@ -57,10 +65,16 @@ export async function startSequence(
         .map((sent) => sent.subject || sent.text),
     count: async (key: CountKey) =>
       resultsOf(await business.list('sequenceStats', { sequenceId }))(key),
-    /** Moves the clock on and runs the minute jobs once. */
+    /** From now on emails go to the stand-in's mail server, whose controls this returns. */
+    sendOverSmtp() {
+      providers.mailer = smtpMailer;
+      return world.standIns.email;
+    },
+    /** Moves the clock on, runs the scheduler once and sends what it queued. */
     async wait(hours: number) {
       world.clock.advance(hours * HOUR);
-      await world.runMinuteJobs();
+      await runDueEnrollments(world.server);
+      await world.deliver();
     },
   };
 }

@@ -1,10 +1,11 @@
 import type { Contact } from '@/domain/contacts/types';
-import { planned, whyNotEnter, type Entry } from '@/domain/sequences/enrollment';
+import { hasReachedGoal, planned, whyNotEnter, type Entry } from '@/domain/sequences/enrollment';
 import type { Enrollment, LiveSequence } from '@/domain/sequences/types';
 
 import type { Changes } from '../core/changes';
 import type { Tenant } from '../core/server';
 import { idFrom } from '../core/tokens';
+import { hasSeatAtGoal } from './goals';
 import { readEnrollmentsOf, saveEnrollments, timeAt } from './records';
 import { takeDueSteps } from './takeSteps';
 
@@ -61,7 +62,10 @@ export async function enter(
   const earlier = enrollments.filter(({ sequenceId }) => sequenceId === sequence.id);
   const isRepeat = earlier.some(({ causeId }) => causeId !== null && causeId === entry.causeId);
   if (isRepeat) return { enrollments, whyNot: null };
-  const whyNot = whyNotEnter(sequence, contact, earlier, { ...entry, now: tenant.now() });
+  const { goals } = sequence;
+  const isAtGoal =
+    hasReachedGoal(contact, goals) || (await hasSeatAtGoal(tenant, contact.id, goals));
+  const whyNot = whyNotEnter(sequence, earlier, { ...entry, isAtGoal, now: tenant.now() });
   if (whyNot) return { enrollments, whyNot };
 
   // Two entries at the same moment arrive at the same id, so only one of them is committed.

@@ -13,7 +13,7 @@ async function findLastSent(tenant: Tenant, records: StepRecord[]): Promise<Step
   for (const record of recent.reverse().sort((a, b) => b.at - a.at)) {
     const { messageId } = record;
     const message = messageId ? await readData(outboundMessages(tenant).doc(messageId)) : null;
-    if (message?.sentAt) return record;
+    if (message?.status === 'sent' || message?.status === 'delivered') return record;
   }
   return null;
 }

@@ -1,6 +1,6 @@
 import type { Instant } from '@/domain/core/time';
 import type { OutboundMessage } from '@/domain/messages/types';
-import { hasReachedGoal, planned, stopped } from '@/domain/sequences/enrollment';
+import { hasReachedGoal, planned, stopped, withSendTime } from '@/domain/sequences/enrollment';
 import { lastMessageOf } from '@/domain/sequences/schedule';
 import type { Enrollment } from '@/domain/sequences/types';
 
@@ -23,14 +23,6 @@ function whenItMayHaveGone({ claimedAt, nextTryAt }: OutboundMessage, now: Insta
   return Math.max(heldUntil ?? now, now + TIME_TO_SEND);
 }
 
-/** The next step keeps its distance from when the message really went, not when it was queued. */
-function withSendTime(enrollment: Enrollment, message: OutboundMessage | null): Enrollment {
-  const history = enrollment.history.map((record) =>
-    message?.sentAt && record.messageId === message.id ? { ...record, at: message.sentAt } : record,
-  );
-  return { ...enrollment, history };
-}
-
 async function advance(tenant: Tenant, changes: Changes, before: Enrollment): Promise<Enrollment> {
   const [sequence, contact, message] = await Promise.all([
     findSequence(tenant, before.sequenceId),
@@ -48,7 +40,7 @@ async function advance(tenant: Tenant, changes: Changes, before: Enrollment): Pr
     const waiting = planned(before, sequence, timeAt(tenant));
     return { ...waiting, nextRunAt: Math.max(waiting.nextRunAt, whenItMayHaveGone(message, now)) };
   }
-  const enrollment = withSendTime(before, message);
+  const enrollment = message?.sentAt ? withSendTime(before, message.id, message.sentAt) : before;
   return takeDueSteps(tenant, changes, { sequence, contact, enrollment });
 }
 

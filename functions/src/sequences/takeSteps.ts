@@ -64,7 +64,8 @@ function originOf({ sequence, enrollment }: Journey, stepId: string): StepOrigin
     sequenceName: sequence.title,
     enrollmentId: enrollment.id,
     stepId,
-    isAwaited: !following || lengthOf(following.delay) === 0,
+    isAwaited: following !== undefined && lengthOf(following.delay) === 0,
+    isLast: following === undefined,
   };
 }
 
