@@ -112,6 +112,26 @@ describe.concurrent('a duplicate of a past event', () => {
 
     expect(await event.subjectsQueuedFor('Ann')).toContain('Get ready for Second open day');
   });
+
+  test('follows up a guest who missed both, once for each', async () => {
+    const event = await startEvent();
+    const { member } = event.business;
+    await addFollowUp(event, 'didNotAttend', 'Missed {{event_title}}');
+    await event.signUp('Ann');
+    event.world.clock.set(event.endAt);
+    await member.call('finishAttendance', { eventId: event.eventId });
+    await event.world.deliver();
+    const { eventId, endAt } = await publishRepeatOf(event);
+    await event.world.runMinuteJobs();
+    await event.signUp('Ann');
+    event.world.clock.set(endAt);
+
+    await member.call('finishAttendance', { eventId });
+
+    const subjects = await event.subjectsQueuedFor('Ann');
+    const followUps = subjects.filter((subject) => subject.startsWith('Missed'));
+    expect(followUps).toEqual(['Missed Open day', 'Missed Second open day']);
+  });
 });
 
 describe.concurrent('the guest list', () => {
