@@ -28,7 +28,7 @@ export function ContactRow({ contact, selected, onPress }: Props) {
       subtitle={[contact.source, ...contact.tags].join(' · ')}
       status={stagePill(contact.stage)}
       details={[
-        contact.email && { icon: 'mail-outline', text: contact.email },
+        contact.email && { icon: 'mail-outline', text: contact.email, numberOfLines: 1 },
         contact.phone && { icon: 'call-outline', text: format.phone(contact.phone) },
       ]}
       selected={selected}

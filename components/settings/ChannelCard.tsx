@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Card, Divider, IconTile, Pill, Row, Text } from '@/components/ui';
+import { Card, Column, Divider, IconTile, Row, Text, TitleRow } from '@/components/ui';
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/theme';
 
@@ -24,10 +24,11 @@ export function ChannelCard({ icon, tone, title, state, children }: Props) {
     <Card>
       <Row gap="md" accessible>
         <IconTile name={icon} tone={tone} />
-        <Text variant="strong" fill>
-          {title}
-        </Text>
-        <Pill {...STATES[state]} />
+        <Column fill>
+          <TitleRow status={STATES[state]}>
+            <Text variant="strong">{title}</Text>
+          </TitleRow>
+        </Column>
       </Row>
       <Divider />
       {children}

@@ -1,10 +1,10 @@
-import { Button, Card, Column, Pill, Row, Text } from '@/components/ui';
+import { Button, Card, Column, Row, Text, TitleRow } from '@/components/ui';
 import type { Task } from '@/domain/tasks/types';
 import { useNavigator } from '@/hooks/core/useNavigator';
 import { useMemberName } from '@/hooks/useMembers';
 import { useMarkTask } from '@/hooks/useTasks';
 
-import { PriorityPill, TaskFacts } from './TaskFacts';
+import { priorityPill, TaskFacts } from './TaskFacts';
 
 /** A task as it is saved, with the steps for getting it done. */
 export function TaskCard({ task }: { task: Task }) {
@@ -16,12 +16,9 @@ export function TaskCard({ task }: { task: Task }) {
   return (
     <Card>
       <Column gap="none">
-        <Row align="flex-start">
-          <Text variant="heading" fill>
-            {task.title}
-          </Text>
-          {done ? <Pill label="Done" tone="green" /> : <PriorityPill task={task} />}
-        </Row>
+        <TitleRow status={done ? { label: 'Done', tone: 'green' } : priorityPill(task)}>
+          <Text variant="heading">{task.title}</Text>
+        </TitleRow>
         {author ? (
           <Text variant="small" color="muted">
             Added by {author}

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Detail, Pill, Row } from '@/components/ui';
+import { Detail, Row, type PillProps } from '@/components/ui';
 import { SECTIONS } from '@/constants/sections';
 import { space } from '@/constants/theme';
 import { PRIORITY_LABELS, type Task } from '@/domain/tasks/types';
@@ -9,9 +9,9 @@ import { useMemberName } from '@/hooks/useMembers';
 import { useDueGroupOf } from '@/hooks/useTasks';
 
 /** Normal goes without a pill, so that the others stand out. */
-export function PriorityPill({ task: { priority, done } }: { task: Task }) {
+export function priorityPill({ priority, done }: Task): PillProps | null {
   if (done || priority === 'normal') return null;
-  return <Pill label={PRIORITY_LABELS[priority]} tone={priority === 'high' ? 'amber' : 'grey'} />;
+  return { label: PRIORITY_LABELS[priority], tone: priority === 'high' ? 'amber' : 'grey' };
 }
 
 export function TaskFacts({ task, showsAssignee }: { task: Task; showsAssignee: boolean }) {

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { Card, Checkbox, Row, Text, Touchable } from '@/components/ui';
+import { Card, Checkbox, Text, TitleRow, Touchable } from '@/components/ui';
 import { space } from '@/constants/theme';
 import type { Task } from '@/domain/tasks/types';
 import { useMarkTask } from '@/hooks/useTasks';
 
-import { PriorityPill, TaskFacts } from './TaskFacts';
+import { priorityPill, TaskFacts } from './TaskFacts';
 
 interface Props {
   task: Task;
@@ -25,18 +25,16 @@ export function TaskRow({ task, showsAssignee, selected, onPress }: Props) {
         onChange={(done) => mark?.(done)}
       />
       <Touchable aria-selected={selected} onPress={onPress} style={styles.body}>
-        <Row align="flex-start">
+        <TitleRow status={priorityPill(task)}>
           <Text
             variant="strong"
             color={task.done ? 'muted' : 'text'}
             numberOfLines={3}
             style={task.done && styles.struck}
-            fill
           >
             {task.title}
           </Text>
-          <PriorityPill task={task} />
-        </Row>
+        </TitleRow>
         <TaskFacts task={task} showsAssignee={showsAssignee} />
       </Touchable>
     </Card>

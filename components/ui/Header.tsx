@@ -1,7 +1,8 @@
 import { useContext, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { space } from '@/constants/theme';
+import { space, typography } from '@/constants/theme';
 import { PaneContext, useNavigator } from '@/hooks/core/useNavigator';
 import { makeStyles } from '@/hooks/core/useTheme';
 
@@ -9,7 +10,7 @@ import { IconButton } from './Button';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
-const HEIGHT = 64;
+const TEXT_HEIGHT = typography.title.lineHeight + typography.small.lineHeight;
 
 export interface HeaderProps {
   title: string;
@@ -23,8 +24,10 @@ export function Header({ title, subtitle, actions }: HeaderProps) {
   const { top } = useSafeAreaInsets();
   const { place } = useContext(PaneContext);
   const { back } = useNavigator();
+  // Every header has room for two lines, so that those of a tablet's two panes line up.
+  const minHeight = top + TEXT_HEIGHT * useWindowDimensions().fontScale + space.lg;
   return (
-    <Row gap="md" style={[styles.header, { paddingTop: top, minHeight: top + HEIGHT }]}>
+    <Row gap="md" style={[styles.header, { paddingTop: top, minHeight }]}>
       {place === 'stacked' && (
         <IconButton kind="soft" icon="arrow-back" label="Back" onPress={back} />
       )}

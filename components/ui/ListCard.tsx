@@ -7,21 +7,23 @@ import { space, type ColorName } from '@/constants/theme';
 import { Card, type CardProps } from './Card';
 import { Icon } from './Icon';
 import { Column, Divider, Row } from './Layout';
-import { Pill, type PillProps } from './Pill';
+import type { PillProps } from './Pill';
 import { Text } from './Text';
+import { TitleRow } from './TitleRow';
 
 export interface DetailProps {
   icon: IconName;
   text: string;
   color?: ColorName;
+  numberOfLines?: number;
 }
 
 /** A short fact after its icon. */
-export function Detail({ icon, text, color }: DetailProps) {
+export function Detail({ icon, text, color, numberOfLines }: DetailProps) {
   return (
     <Row style={styles.detail}>
       <Icon name={icon} size={16} color={color ?? 'muted'} />
-      <Text variant="small" color={color ?? 'softText'}>
+      <Text variant="small" color={color ?? 'softText'} numberOfLines={numberOfLines}>
         {text}
       </Text>
     </Row>
@@ -46,12 +48,11 @@ export function ListCard({ title, subtitle, status, leading, details, children, 
       <Row gap="md">
         {leading}
         <Column gap="none" fill>
-          <Row align="flex-start">
-            <Text variant="strong" numberOfLines={2} fill>
+          <TitleRow status={status}>
+            <Text variant="strong" numberOfLines={2}>
               {title}
             </Text>
-            {status && <Pill {...status} />}
-          </Row>
+          </TitleRow>
           {subtitle ? (
             <Text variant="small" color="muted" numberOfLines={2}>
               {subtitle}

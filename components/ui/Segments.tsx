@@ -39,11 +39,17 @@ export function Segments<Value>({ options, value, onChange }: Props<Value>) {
 }
 
 const useStyles = makeStyles((palette) => ({
-  track: { flexDirection: 'row', borderRadius: radius.control, backgroundColor: palette.track },
+  // Segments that don't fit take a second line, since shrinking them would break their words.
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.control,
+    backgroundColor: palette.track,
+  },
   segment: {
     flexGrow: 1,
     flexShrink: 1,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs,
     borderRadius: radius.control,
     borderWidth: 3,
     borderColor: palette.track,

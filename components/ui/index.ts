@@ -27,6 +27,7 @@ export { Sheet } from './Sheet';
 export { EmptyState, Loaded, NotLoaded, Spinner } from './States';
 export { Text } from './Text';
 export { Input, TextField } from './TextField';
+export { TitleRow } from './TitleRow';
 export { Checkbox, SwitchField } from './Toggles';
 export { Touchable } from './Touchable';
 export { Mark, Wordmark } from './Wordmark';
