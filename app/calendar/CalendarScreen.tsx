@@ -32,7 +32,7 @@ export function CalendarScreen() {
         list={calls}
         empty={{
           icon: 'calendar-outline',
-          title: span === 'day' ? 'No calls on this day' : 'No calls in this week',
+          title: span === 'day' ? 'No calls on this day' : 'No calls this week',
           action: { label: 'Book call', onPress: book },
         }}
         renderRow={(call, previous) => (

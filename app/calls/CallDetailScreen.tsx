@@ -10,13 +10,12 @@ function ContactLinks({ contactId }: { contactId: string }) {
   return (
     <>
       <LinkRow
-        icon="chatbubble-outline"
+        icon="chatbubbles-outline"
         title="Open conversation"
         onPress={() => open('Conversation', { contactId })}
       />
       <LinkRow
         icon="person-outline"
-        tone="blue"
         title="Open contact"
         onPress={() => open('ContactDetail', { contactId })}
       />

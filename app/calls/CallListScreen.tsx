@@ -30,7 +30,11 @@ export function CallListScreen() {
   const line = useBusinessLine();
   const { open } = useNavigator();
   const selectedId = useSelected('CallDetail')?.callId;
-  const dial = { disabled: !useIsOnline(), onPress: () => open('Dialer', {}) };
+  const dial = {
+    label: 'Dial a number',
+    disabled: !useIsOnline(),
+    onPress: () => open('Dialer', {}),
+  };
   const gap = line.gap ?? (isNobodyOnDuty ? 'duty' : null);
 
   return (
@@ -38,12 +42,12 @@ export function CallListScreen() {
       title="Calls"
       subtitle={line.number}
       toolbar={<Segments options={optionsOf(CALL_VIEW_LABELS)} value={view} onChange={setView} />}
-      create={{ label: 'Dial a number', icon: 'keypad', ...dial }}
+      create={{ ...dial, icon: 'keypad' }}
     >
       <PagedList
         list={calls}
         header={gap && <CallSetupBanner gap={gap} />}
-        empty={{ ...EMPTY_STATES[view], action: !line.gap && { label: 'Make a call', ...dial } }}
+        empty={{ ...EMPTY_STATES[view], action: !line.gap && dial }}
         renderRow={(call) => (
           <CallRow
             call={call}

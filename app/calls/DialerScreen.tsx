@@ -36,7 +36,6 @@ export function DialerScreen({ route }: ScreenProps<'Dialer'>) {
       subtitle={subtitle}
       actions={
         <IconButton
-          kind="soft"
           icon="people-outline"
           label="Choose a contact"
           onPress={() => setIsPicking(true)}

@@ -19,14 +19,11 @@ function EditAndDelete({ contact }: { contact: Contact }) {
   return (
     <>
       <IconButton
-        kind="soft"
         icon="create-outline"
-        color="primary"
         label="Edit contact"
         onPress={() => open('ContactForm', { contactId: contact.id })}
       />
       <IconButton
-        kind="soft"
         icon="trash-outline"
         color="danger"
         label="Delete contact"

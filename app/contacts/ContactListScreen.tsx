@@ -21,7 +21,7 @@ export function ContactListScreen() {
     icon: 'people-outline',
     title: 'No contacts yet',
     text: 'Everyone who signs up, writes or calls appears here.',
-    action: { label: 'Add a contact', onPress: add },
+    action: { label: 'New contact', onPress: add },
   };
 
   return (

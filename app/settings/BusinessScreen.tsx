@@ -17,7 +17,7 @@ function BusinessForm() {
       <BusinessFields field={form.field} />
       <TextField
         label="Postal address"
-        hint="Shown at the foot of your emails. A PO box will do."
+        hint="Shown at the bottom of your emails. A PO box will do."
         multiline
         {...form.field('postalAddress')}
       />

@@ -25,9 +25,9 @@ export function ChannelsScreen() {
             <PhoneChannel hasTelephony={hasTelephony} />
             <EmailChannel email={email} />
             {(email !== null || hasTelephony) && <FirstMessageRow />}
+            <SocialChannels />
             <SectionHeading title="Sent today" />
             <SendingToday sentToday={sentToday} />
-            <SocialChannels />
           </ScrollBody>
         )}
       </Loaded>

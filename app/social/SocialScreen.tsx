@@ -64,7 +64,7 @@ function Overview({ accounts }: { accounts: SocialAccount[] }) {
         empty={{
           icon: 'images-outline',
           title: 'No posts yet',
-          action: canPost && { label: 'Write a post', onPress: compose },
+          action: canPost && { label: 'New post', onPress: compose },
         }}
         renderRow={(post) => <PostCard post={post} />}
       />

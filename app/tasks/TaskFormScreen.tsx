@@ -30,7 +30,9 @@ function EditableTask({ task }: { task: Task }) {
   return (
     <FormScreen
       title="Task"
-      actions={<IconButton icon="trash-outline" label="Delete task" onPress={remove.run} />}
+      actions={
+        <IconButton icon="trash-outline" color="danger" label="Delete task" onPress={remove.run} />
+      }
       form={form}
       saveLabel="Save task"
       saveDisabled={!form.isDirty}

@@ -65,9 +65,9 @@ export function TaskListScreen() {
           icon: SECTIONS.tasks.icon,
           title: done ? 'Nothing is done yet' : 'Nothing to do',
           text: done
-            ? 'Tick a task off and it moves here.'
+            ? 'Mark a task done and it moves here.'
             : 'Note a follow-up for yourself, or give one to a teammate.',
-          action: !done && { label: 'Add a task', onPress: add },
+          action: !done && { label: 'New task', onPress: add },
         }}
       />
     </Screen>

@@ -18,7 +18,7 @@ import { STEP_CHANNEL_LABELS, timeLabel } from '@/domain/sequences/wording';
 import { FUNNELS, type Funnel } from '@/domain/templates/funnels';
 import { useCopyFunnel } from '@/hooks/useFunnels';
 
-const HALVES = { page: 'The page', sequence: 'The follow-up' };
+const HALVES = { page: 'Page', sequence: 'Sequence' };
 
 function FunnelDetail({ funnel }: { funnel: Funnel }) {
   const [half, setHalf] = useState<keyof typeof HALVES>('page');

@@ -27,7 +27,7 @@ function TemplateForm({ template, newKind }: { template: CopyTemplate | null; ne
           {...form.field('body')}
         />
       ) : (
-        <MergeTextField label="Text" fields={COMMON_FIELDS} multiline {...form.field('body')} />
+        <MergeTextField label="Message" fields={COMMON_FIELDS} multiline {...form.field('body')} />
       )}
     </FormScreen>
   );

@@ -1,4 +1,4 @@
-import { ContactLink } from '@/components/sales/ContactLink';
+import { ContactLink } from '@/components/contacts/ContactLink';
 import type { SalesCall } from '@/domain/calendar/types';
 import { useFormat } from '@/hooks/core/useFormat';
 

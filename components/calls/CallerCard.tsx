@@ -14,14 +14,16 @@ export function CallerCard({ call }: { call: Call }) {
   const whyNoNumber = call.placedByMemberId
     ? 'The number of a forwarding phone stays private.'
     : 'They hid their number, so they cannot be called back.';
+  const title = otherParty(call);
+  const detail = phone ? format.phone(phone) : whyNoNumber;
   return (
     <Card>
       <Row gap="md">
         <Avatar name={call.contactName ?? ''} size={52} />
         <Column gap="none" fill>
-          <Text variant="heading">{otherParty(call)}</Text>
+          <Text variant="heading">{title}</Text>
           <Text color="muted" selectable>
-            {phone ? format.phone(phone) : whyNoNumber}
+            {detail === title ? 'No name yet' : detail}
           </Text>
         </Column>
       </Row>

@@ -28,7 +28,7 @@ export function DialButtons({ dialer, outgoing, isSetUp }: Props) {
           icon="mic-off-outline"
           title="Enable microphone to call"
           text={`${otherWay}.`}
-          action={{ label: 'Open settings', onPress: openSettings.run }}
+          action={{ label: 'Open Settings', onPress: openSettings.run }}
         />
       )}
       <Button

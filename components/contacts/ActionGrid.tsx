@@ -70,7 +70,7 @@ export function ActionGrid({ contact: { id: contactId, phone, email } }: { conta
       />
       <Action label="Enroll" icon={SECTIONS.sequences.icon} onPress={() => setIsEnrolling(true)} />
       <Action
-        label="Add task"
+        label="Create task"
         icon={SECTIONS.tasks.icon}
         onPress={() => open('TaskForm', { contactId })}
       />

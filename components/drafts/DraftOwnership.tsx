@@ -18,7 +18,7 @@ export function ReadOnlyBanner({ collection, draft }: Props) {
   if (draft.ownerId === member.id) return null;
   return (
     <Banner
-      tone="blue"
+      tone="grey"
       icon="lock-closed-outline"
       text={`Only ${ownerName} can edit this. Duplicate it to make your own.`}
       action={isOwner && { label: 'Take over', onPress: () => transfer.run(member.id) }}

@@ -20,7 +20,7 @@ export function ConversationActions({ contactId, hasPhone, assigneeId, onAssign 
   return (
     <>
       <IconButton
-        icon="person-circle-outline"
+        icon="person-outline"
         label="Open contact"
         onPress={() => open('ContactDetail', { contactId })}
       />

@@ -17,7 +17,7 @@ const STATES = {
   active: {
     title: 'Connected',
     tone: 'green',
-    advice: 'Everyone on your team can make payment links. Only an Owner can change this account.',
+    advice: 'Everyone on your team can make payment links. Only the Owner can change this account.',
   },
 } as const;
 

@@ -1,4 +1,4 @@
-import { ContactLink } from '@/components/sales/ContactLink';
+import { ContactLink } from '@/components/contacts/ContactLink';
 import { HistoryCard } from '@/components/sales/HistoryCard';
 import { Column, HeroCard, Pill, Row, ScrollBody, Text } from '@/components/ui';
 import { formatMoney } from '@/domain/payments/money';

@@ -1,9 +1,9 @@
-import { ContactLink } from '@/components/sales/ContactLink';
+import { ContactLink } from '@/components/contacts/ContactLink';
 import { HistoryCard } from '@/components/sales/HistoryCard';
 import { Banner, Card, ScrollBody, SectionHeading, Text } from '@/components/ui';
-import type { OutboundMessage } from '@/domain/messages/types';
+import { CHANNEL_LABELS, type OutboundMessage } from '@/domain/messages/types';
 import type { ReviewRequest } from '@/domain/reviews/types';
-import { LINK_CHANNEL_LABELS, withoutLink } from '@/domain/sales/linkMessage';
+import { withoutLink } from '@/domain/sales/linkMessage';
 import { useNavigator } from '@/hooks/core/useNavigator';
 import { useReviewMessage } from '@/hooks/useReviews';
 
@@ -35,7 +35,7 @@ export function ReviewRequestDetails({ request }: { request: ReviewRequest }) {
       />
       {message && (
         <>
-          <SectionHeading title={LINK_CHANNEL_LABELS[request.channel]} />
+          <SectionHeading title={CHANNEL_LABELS[request.channel]} />
           <Card>
             {message.subject ? <Text variant="strong">{message.subject}</Text> : null}
             <Text color="softText">{withoutLink(message.body)}</Text>

@@ -1,15 +1,14 @@
 import { ListCard, type PillProps } from '@/components/ui';
 import { CHANNEL_ICONS } from '@/constants/icons';
-import type { OutboundMessage } from '@/domain/messages/types';
+import { CHANNEL_LABELS, type OutboundMessage } from '@/domain/messages/types';
 import type { ReviewRequest } from '@/domain/reviews/types';
-import { LINK_CHANNEL_LABELS } from '@/domain/sales/linkMessage';
 import { useFormat } from '@/hooks/core/useFormat';
 import { useReviewMessage } from '@/hooks/useReviews';
 
 function statusPill(request: ReviewRequest, message: OutboundMessage | null): PillProps {
   if (request.clickedAt !== null) return { label: 'Clicked', tone: 'green' };
   if (message?.status === 'failed') return { label: 'Failed', tone: 'red' };
-  if (message?.status === 'queued') return { label: 'Queued', tone: 'grey' };
+  if (message?.status === 'queued') return { label: 'Queued', tone: 'amber' };
   return { label: 'Sent', tone: 'blue' };
 }
 
@@ -28,7 +27,7 @@ export function ReviewRequestRow({ request, ...card }: Props) {
       title={request.contactName}
       status={statusPill(request, message)}
       details={[
-        { icon: CHANNEL_ICONS[request.channel], text: LINK_CHANNEL_LABELS[request.channel] },
+        { icon: CHANNEL_ICONS[request.channel], text: CHANNEL_LABELS[request.channel] },
         { icon: 'calendar-outline', text: format.dateTime(request.sentAt) },
       ]}
     />

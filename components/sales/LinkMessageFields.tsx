@@ -1,10 +1,11 @@
-import { Banner, Field, optionsOf, Segments, TextField } from '@/components/ui';
+import { Banner, Field, Segments, TextField } from '@/components/ui';
 import { addressOn } from '@/domain/messages/reachability';
-import { LINK_CHANNEL_LABELS } from '@/domain/sales/linkMessage';
+import { CHANNEL_LABELS } from '@/domain/messages/types';
+import { LINK_CHANNELS } from '@/domain/sales/linkMessage';
 import { useFormat } from '@/hooks/core/useFormat';
 import type { LinkMessageForm } from '@/hooks/useLinkMessageForm';
 
-const CHANNELS = optionsOf(LINK_CHANNEL_LABELS);
+const CHANNELS = LINK_CHANNELS.map((value) => ({ value, label: CHANNEL_LABELS[value] }));
 
 export function LinkMessageFields({ message }: { message: LinkMessageForm }) {
   const { form, contact, channel, subject, body, blockedReason, earlierName } = message;

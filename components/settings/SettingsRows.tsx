@@ -48,7 +48,7 @@ const SETTINGS: Setting[] = [
     icon: 'people-outline',
     tone: 'brand',
     title: 'Team',
-    detail: 'Members, roles and duty',
+    detail: 'Members, roles and calls',
     isOwnerOnly: true,
   },
   {

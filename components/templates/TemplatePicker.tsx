@@ -20,7 +20,7 @@ export function TemplatePicker({ kind, onPick, onClose }: Props) {
   }));
   return (
     <PickerSheet
-      title="Insert a template"
+      title="Insert template"
       source={templates}
       options={options}
       onPick={onPick}

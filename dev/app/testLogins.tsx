@@ -19,6 +19,12 @@ export const testGoogleAccount: GoogleAccount = {
   forget: async () => {},
 };
 
+/** A Google account has a real name, so nina.park@example.com plays Nina Park. */
+function nameFrom(email: string): string {
+  const words = email.slice(0, email.indexOf('@')).split(/[._+-]+/);
+  return words.map((word) => word.charAt(0).toUpperCase() + word.slice(1)).join(' ');
+}
+
 function Chooser({ onAnswer }: { onAnswer: Answer }) {
   const styles = useStyles();
   const [typed, setTyped] = useState('');
@@ -29,18 +35,17 @@ function Chooser({ onAnswer }: { onAnswer: Answer }) {
         <Card style={styles.card}>
           <Text variant="heading">Choose a test login</Text>
           <TextField label="Any address" kind="email" value={typed} onChange={setTyped} />
-          {(email
-            ? [{ email, name: email.split('@')[0] ?? '', note: 'Sign in' }]
-            : TEST_LOGINS
-          ).map((login) => (
-            <OptionRow
-              key={login.email}
-              icon="person-circle-outline"
-              label={login.email}
-              detail={`${login.name} · ${login.note}`}
-              onPress={() => onAnswer(googleIdTokenFor(login))}
-            />
-          ))}
+          {(email ? [{ email, name: nameFrom(email), note: 'Sign in' }] : TEST_LOGINS).map(
+            (login) => (
+              <OptionRow
+                key={login.email}
+                icon="person-circle-outline"
+                label={login.email}
+                detail={`${login.name} · ${login.note}`}
+                onPress={() => onAnswer(googleIdTokenFor(login))}
+              />
+            ),
+          )}
           <Button kind="plain" label="Cancel" onPress={() => onAnswer(null)} />
         </Card>
       </View>

@@ -5,7 +5,6 @@ import { MAX_SUBJECT_LENGTH } from '@/domain/messages/types';
 
 export const LINK_CHANNELS = ['sms', 'email'] as const;
 export type LinkChannel = (typeof LINK_CHANNELS)[number];
-export const LINK_CHANNEL_LABELS: Record<LinkChannel, string> = { sms: 'Text', email: 'Email' };
 
 // Leaves room for the link in the longest text that can be sent.
 const MAX_WORDING_LENGTH = 1000;

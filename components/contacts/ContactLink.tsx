@@ -8,7 +8,7 @@ export function ContactLink({ contactId, contactName }: AboutContact) {
     <LinkRow
       icon="person-outline"
       title={contactName}
-      detail="Details and timeline"
+      detail="Open contact"
       onPress={() => open('ContactDetail', { contactId })}
     />
   );
