@@ -6,7 +6,7 @@ export interface Bundle {
   file: string;
 }
 
-export const CACHE_FOLDER = 'node_modules/.cache/tendril';
+const CACHE_FOLDER = 'node_modules/.cache/tendril';
 
 export const BUNDLES = {
   functions: { entry: 'dev/functions/index.ts', file: 'dev/functions/lib/index.js' },

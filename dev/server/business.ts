@@ -16,7 +16,7 @@ import type { Host } from './host';
 import { personOn } from './person';
 
 /** Shortcuts for reading a workspace and for making things happen to it. */
-export function businessOn(host: Host, id: string) {
+function businessOn(host: Host, id: string) {
   const { server, standIns } = host;
   const collection = (name: string) => server.db.collection(`workspaces/${id}/${name}`);
 

@@ -62,7 +62,7 @@ export function pageTokenOf({ name, session }: Page): string {
 }
 
 /** A node's id, and those of its other fields that the request names. */
-export function fieldsOf({ query }: Request, node: object) {
+function fieldsOf({ query }: Request, node: object) {
   const wanted = ['id', ...String(query.fields).split(/[,.{]/)];
   return Object.fromEntries(Object.entries(node).filter(([field]) => wanted.includes(field)));
 }

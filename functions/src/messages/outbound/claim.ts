@@ -12,7 +12,7 @@ import { applyOutcome, outcomeOf } from './status';
 import { commitWithinLimit } from './usage';
 
 /** Longer than a function may run, so a claim this old belongs to a sender that died. */
-export const CLAIM_LIFE = 10 * MINUTE;
+const CLAIM_LIFE = 10 * MINUTE;
 
 function isDue(tenant: Tenant, message: OutboundMessage): boolean {
   if (message.status !== 'queued') return false;
