@@ -27,6 +27,12 @@ describe("a workspace's slug", () => {
     expect(workspaceSlugFor("Zoë's Café & Bar")).toBe('zoes-cafe-bar');
   });
 
+  it('ends on a whole word when the name is long', () => {
+    expect(workspaceSlugFor('Featherstonehaugh & Daughters Pottery Studio')).toBe(
+      'featherstonehaugh-daughters-pottery',
+    );
+  });
+
   it("is never one of the site's own paths, whatever the name", () => {
     fc.assert(
       fc.property(fc.string({ unit: 'grapheme' }), (name) => {
