@@ -16,7 +16,7 @@ export const EMAILS = {
     'Find a time to talk',
     "Let's find a time to talk",
     "Thanks for asking for a consultation. It's a relaxed conversation: you tell us what you have in mind, and we tell you honestly what we would do.",
-    "Reply with two or three times that suit you this week, and we'll confirm one.",
+    "Reply with two or three times that work for you this week, and we'll confirm one.",
   ),
   quoteReceived: email(
     'Quote request received',
@@ -34,7 +34,7 @@ export const EMAILS = {
   guide: email(
     'After a guide',
     'Getting the most from your guide',
-    "Thanks for picking up our guide. If you're short of time, start with the checklist: it shows where you stand and what to do next.",
+    "Thanks for picking up our guide. If you're short on time, start with the checklist: it shows where you stand and what to do next.",
     "Closed the page before you saved your copy? Reply, and we'll send you the link. The same goes for any question that the guide leaves open.",
   ),
   howWeWork: email(
@@ -55,17 +55,17 @@ export const EMAILS = {
     'Offer claimed',
     'Your offer is saved',
     "We've put your name down for the offer, so there is no code to remember and nothing to print.",
-    "Reply with a day that suits you, and we'll book you in.",
+    "Reply with a day that works for you, and we'll put you on the calendar.",
   ),
   waitingList: email(
-    'On the waiting list',
+    'On the waitlist',
     "You're on the list",
-    "Your place on our waiting list is saved. When something opens up, you'll hear from us before we tell anyone else.",
+    "Your place on our waitlist is saved. When something opens up, you'll hear from us before we tell anyone else.",
     'One question while you wait: what are you hoping to get out of it? Your answer helps us plan.',
   ),
   lastCheckIn: email(
     'Last check-in',
-    'Shall we leave it here?',
+    'Should we leave it here?',
     "We haven't heard back, and that's fine. Plans change, and we don't want to crowd your inbox, so this is our last note for now.",
     "Whenever the time is right, reply to this email and we'll pick up where we left off.",
   ),
@@ -73,13 +73,13 @@ export const EMAILS = {
     'Thank a new customer',
     'Thank you for choosing {{business|us}}',
     'You had other options and you chose a small business. That means a lot to us.',
-    "If anything is not as you hoped, tell us first and we'll put it right.",
+    "If anything is not as you hoped, tell us first and we'll make it right.",
   ),
   referral: email(
     'Ask for a referral',
     'A small favor',
     'The best way for people to find us is through someone they trust.',
-    "If a friend or neighbor could use our help, would you pass on our name? We'll look after them well.",
+    "If a friend or neighbor could use our help, would you pass on our name? We'll take good care of them.",
   ),
   winBack: email(
     'Win back a customer',

@@ -37,7 +37,7 @@ export const FUNNELS: Funnel[] = [
   {
     id: 'consultation',
     name: 'Book consultations',
-    summary: 'Offer a free first conversation, and follow up until it is in the calendar.',
+    summary: 'Offer a free first conversation, and follow up until it is on the calendar.',
     page: PAGE_TEMPLATES.consultation.content,
     sequence: followUp(
       'Consultation follow-up',
@@ -98,11 +98,11 @@ export const FUNNELS: Funnel[] = [
   },
   {
     id: 'waitingList',
-    name: 'Build a waiting list',
+    name: 'Build a waitlist',
     summary: 'Gather interest before a launch, and keep it warm.',
     page: PAGE_TEMPLATES.waitingList.content,
     sequence: followUp(
-      'Waiting list welcome',
+      'Waitlist welcome',
       [],
       [
         [0, EMAILS.waitingList],

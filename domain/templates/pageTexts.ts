@@ -5,7 +5,7 @@ function pageText(name: string, ...paragraphs: string[]) {
 export const PAGE_TEXTS = {
   aboutUs: pageText(
     'About us',
-    "We're a **small, local team**, and we like it that way. The person who answers your message is the person who looks after you.",
+    "We're a **small, local team**, and we like it that way. The person who answers your message is the person who takes care of you.",
     'We take on only as much as we can do well, and we would rather earn a customer for years than make a quick sale.',
   ),
   howItWorks: pageText(
@@ -14,7 +14,7 @@ export const PAGE_TEXTS = {
   ),
   promise: pageText(
     'Our promise',
-    "We turn up when we say we will, do what we agreed, and tell you straight away if anything changes. **If something isn't right, we want to hear it**, and we'll work with you to fix it.",
+    "We show up when we say we will, do what we agreed, and tell you right away if anything changes. **If something isn't right, we want to hear it**, and we'll work with you to fix it.",
   ),
   pricing: pageText(
     'Clear prices',
@@ -23,7 +23,7 @@ export const PAGE_TEXTS = {
   goodFit: pageText(
     'Is this for you?',
     "We're a good fit if you:",
-    '- want advice in plain words\n- would like it done properly the first time\n- prefer dealing with a person to waiting in a queue',
+    '- want advice in plain words\n- would like it done right the first time\n- prefer dealing with a person to waiting on hold',
     "Not sure? Ask us. If someone else would serve you better, we'll say so.",
   ),
   whatHappensNext: pageText(

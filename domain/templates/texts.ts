@@ -10,7 +10,7 @@ export const TEXTS = {
   welcome: text('Welcome', 'Thanks for signing up! What can we help you with?', WAY_OUT),
   findTime: text(
     'Find a time to talk',
-    'Would a morning or an afternoon suit you for a quick call?',
+    'Would a morning or an afternoon work for a quick call?',
     WAY_OUT,
   ),
   missedCall: text(
@@ -34,7 +34,7 @@ export const TEXTS = {
   ),
   offerReminder: text(
     'Offer reminder',
-    'Your offer is still waiting. Shall we book you in this week?',
+    'Your offer is still waiting. Want to come in this week?',
     WAY_OUT,
   ),
   stillInterested: text(
@@ -44,7 +44,7 @@ export const TEXTS = {
   ),
   afterTheJob: text(
     'After the job',
-    'Is everything as you hoped? If not, tell us and we will put it right.',
+    'Is everything as you hoped? If not, tell us and we will make it right.',
   ),
   paymentReminder: text(
     'Payment reminder',
