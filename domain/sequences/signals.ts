@@ -29,6 +29,13 @@ export function causeOf({ kind, registrationId }: GuestSignal): string {
   return `${kind}:${registrationId}`;
 }
 
+/** Whether this registration, booking or payment is one of the sequence's goals. */
+export function isGoalOf({ goals }: LiveSequence, signal: Signal): boolean {
+  const canBeGoal =
+    signal.kind === 'registered' || signal.kind === 'bookedCall' || signal.kind === 'paid';
+  return canBeGoal && goals.map(keyOf).includes(keyOf(signal));
+}
+
 interface Standing {
   contact: Contact;
   enrollment: Enrollment;
@@ -57,7 +64,7 @@ export function stopReasonFor(signal: Signal, standing: Standing): StopReason | 
     case 'bookedCall':
     case 'paid':
     case 'registered':
-      return sequence.goals.map(keyOf).includes(keyOf(signal)) ? 'goal' : null;
+      return isGoalOf(sequence, signal) ? 'goal' : null;
     case 'attended':
       if (wasStartedAs('didNotAttend', signal)) return 'registrationChanged';
       // A walk-in attends without ever having registered.

@@ -163,6 +163,17 @@ describe('editing a live sequence', () => {
     expect(got()).toEqual(['A', 'B']);
   });
 
+  test('by deleting a step withdraws its messages that are still queued', async () => {
+    const { enroll, republish, wait, got } = await startSequence([A, B]);
+    await enroll();
+
+    await republish({ steps: [B] });
+    await wait(0);
+    await wait(1);
+
+    expect(got()).toEqual(['B']);
+  });
+
   test('changes nothing until it is published', async () => {
     const { business, sequenceId, wait, got } = await startEnrolled([A, B]);
 

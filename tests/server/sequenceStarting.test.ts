@@ -1,5 +1,5 @@
 import { fillContacts } from '@/dev/bench/harness/fill';
-import { publishEvent } from '@/dev/server/events';
+import { publishEvent, registrationPage } from '@/dev/server/events';
 import { formPage, publishPage } from '@/dev/server/pages';
 import { publishSequence, saveSequence } from '@/dev/server/sequences';
 import { DAY, HOUR, MINUTE } from '@/domain/core/time';
@@ -87,10 +87,10 @@ test('a tag starts its sequence however it is typed', async () => {
 });
 
 describe('an event', () => {
-  async function startWithEvent(contentFor) {
+  async function startWithEvent(contentFor, form = {}) {
     const running = await startSequence([email('A', 1)]);
     const { world, business, contact } = running;
-    const { eventId, url } = await publishEvent(business);
+    const { eventId, url } = await publishEvent(business, {}, registrationPage('Open day', form));
     await running.republish(contentFor({ kind: 'registered', eventId }));
     async function register() {
       await world.postForm(url, { name: contact.name, email: contact.email });
@@ -129,6 +129,15 @@ describe('an event', () => {
     await register();
 
     expect(await enrollment()).toMatchObject({ stopReason: 'goal' });
+  });
+
+  test('whose form adds the tag that starts its invitations invites nobody who registers', async () => {
+    const invitations = (rule) => ({ ...ON_VIP, goals: [rule] });
+    const { register, enrollments } = await startWithEvent(invitations, { tags: ['vip'] });
+
+    await register();
+
+    expect(await enrollments()).toEqual([]);
   });
 
   test('keeps someone who has a seat out of its invitations, until it is over', async () => {

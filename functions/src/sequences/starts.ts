@@ -1,7 +1,7 @@
 import DataLoader from 'dataloader';
 
 import { keyOf, type Entry } from '@/domain/sequences/enrollment';
-import { causeOf, type GuestSignal, type Signal } from '@/domain/sequences/signals';
+import { causeOf, isGoalOf, type GuestSignal, type Signal } from '@/domain/sequences/signals';
 import type { LiveSequence } from '@/domain/sequences/types';
 
 import { collection, doc, readData, readList } from '../core/documents';
@@ -67,5 +67,6 @@ export async function findStarts(tenant: Tenant, signals: Signal[]): Promise<Sta
       return sequences.map((sequence) => ({ sequence, entry: entryBy(signal, signals) }));
     }),
   );
-  return starts.flat();
+  // An event's form may add the very tag that starts the invitations to that event.
+  return starts.flat().filter(({ sequence }) => !signals.some((each) => isGoalOf(sequence, each)));
 }

@@ -16,14 +16,19 @@ import { moveCounts } from './stats';
 
 const WAIT_WHILE_PAUSED = 5 * MINUTE;
 
-function findStopOrPause(
+/** What has happened to the enrollment or the sequence since this step's message was queued. */
+function findChangeOfPlan(
   tenant: Tenant,
+  stepId: string,
   enrollment: Enrollment | null,
   sequence: LiveSequence | null,
 ): Obstacle | null {
   if (!enrollment || !sequence || enrollment.stopReason) {
     const why = enrollment?.stopReason ?? (sequence ? 'contactDeleted' : 'sequenceDeleted');
     return { reason: `Its sequence stopped first. ${STOP_REASON_LABELS[why]}`, withdraws: true };
+  }
+  if (!sequence.steps.some(({ id }) => id === stepId)) {
+    return { reason: 'Its step was deleted first', withdraws: true };
   }
   if (sequence.active) return null;
   return { reason: 'Its sequence is paused', until: tenant.now() + WAIT_WHILE_PAUSED };
@@ -41,8 +46,8 @@ export async function findStepObstacle(
   ]);
   // A member who retries has the conversation before them, and asks for this one message.
   const isRetriedByHand = message.attempt > 1;
-  const stopOrPause = isRetriedByHand ? null : findStopOrPause(tenant, enrollment, sequence);
-  if (stopOrPause) return stopOrPause;
+  const change = findChangeOfPlan(tenant, origin.stepId, enrollment, sequence);
+  if (change && !isRetriedByHand) return change;
 
   if (message.channel !== 'sms' || !enrollment || !sequence) return null;
   const time = { at: tenant.now(), zone: tenant.workspace.timezone };
