@@ -17,6 +17,7 @@ import { useKeptState } from './core/useKeptState';
 import { useList } from './core/useList';
 import { useServer } from './core/useServer';
 import { useSession } from './core/useSession';
+import { useConfirmedAction } from './useConfirmedAction';
 import { useLiveSequence } from './useSequences';
 
 export function useEnrollmentList(sequenceId: string) {
@@ -51,18 +52,16 @@ export function useEnrollmentOutlook(enrollment: Enrollment): { what: string; wh
 
 export function useEnrollmentActions({ id: enrollmentId, contactName, sequenceName }: Enrollment) {
   const call = useServer();
-  const confirm = useConfirm();
+  const stop = () => call('stopEnrollment', { enrollmentId });
+  const question = {
+    title: `Stop ${sequenceName}?`,
+    message: `${contactName} will get none of its remaining steps.`,
+    confirmLabel: 'Stop',
+    isDestructive: true,
+  };
   return {
-    stop: useAction(async () => {
-      const isSure = await confirm({
-        title: `Stop ${sequenceName}?`,
-        message: `${contactName} will get none of its remaining steps.`,
-        confirmLabel: 'Stop',
-        isDestructive: true,
-      });
-      if (isSure) await call('stopEnrollment', { enrollmentId });
-    }),
-    leaveStopped: useAction(() => call('stopEnrollment', { enrollmentId })),
+    stop: useConfirmedAction(question, stop),
+    leaveStopped: useAction(stop),
     carryOn: useAction(async () => {
       await call('continueEnrollment', { enrollmentId });
       showDone(`${sequenceName} continues from the next step`);

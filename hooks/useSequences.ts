@@ -16,12 +16,12 @@ import { newId } from '@/services/ids';
 import { showDone } from '@/services/toast';
 
 import { useAction } from './core/useAction';
-import { useConfirm } from './core/useConfirm';
 import { useDocument } from './core/useDocument';
 import { useList } from './core/useList';
 import type { Loadable } from './core/useLive';
 import { useNavigator } from './core/useNavigator';
 import { useServer } from './core/useServer';
+import { useConfirmedAction } from './useConfirmedAction';
 import { useCreateDraft, useDraft, useDraftList } from './useDrafts';
 
 export function useSequenceList() {
@@ -62,11 +62,16 @@ export function useNewSequence() {
 
 export function useSequenceActions({ id: sequenceId, content, live }: SequenceDraft) {
   const call = useServer();
-  const confirm = useConfirm();
   const navigator = useNavigator();
   const openNew = useNewSequence();
   const draft = useDraft('sequences', sequenceId);
   const title = sequenceTitle(content);
+  const question = {
+    title: `Delete ${title}?`,
+    message: live ? 'It stops for everyone who is in it, and its results are lost.' : undefined,
+    confirmLabel: 'Delete',
+    isDestructive: true,
+  };
   return {
     isMine: draft.isMine,
     duplicate: () => openNew({ ...content, title: truncate(`Copy of ${title}`, MAX_TITLE_LENGTH) }),
@@ -74,14 +79,7 @@ export function useSequenceActions({ id: sequenceId, content, live }: SequenceDr
       await call('setSequenceActive', { sequenceId, active });
       showDone(active ? 'Sequence resumed' : 'Sequence paused');
     }),
-    remove: useAction(async () => {
-      const isSure = await confirm({
-        title: `Delete ${title}?`,
-        message: live ? 'It stops for everyone who is in it, and its results are lost.' : undefined,
-        confirmLabel: 'Delete',
-        isDestructive: true,
-      });
-      if (!isSure) return;
+    remove: useConfirmedAction(question, async () => {
       await draft.flush();
       await call('deleteSequence', { sequenceId });
       draft.forget();

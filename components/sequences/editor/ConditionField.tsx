@@ -10,10 +10,9 @@ const LABEL = 'For whom';
 interface Props {
   value: Condition | null;
   onChange: (condition: Condition | null) => void;
-  disabled: boolean;
 }
 
-export function ConditionField({ value, onChange, disabled }: Props) {
+export function ConditionField({ value, onChange }: Props) {
   const choices = (close: () => void): Choice[] => [
     { label: 'Everyone', icon: 'people-outline', onPick: () => onChange(null) },
     ...[true, false].map((has) => ({
@@ -33,7 +32,6 @@ export function ConditionField({ value, onChange, disabled }: Props) {
     <PickerField
       label={LABEL}
       text={value ? conditionLabel(value) : 'Everyone'}
-      disabled={disabled}
       renderPicker={(close) => (
         <TwoStepPicker title={LABEL} choices={choices(close)} onClose={close} />
       )}

@@ -11,10 +11,9 @@ interface Props {
   label: string;
   value: Delay;
   onChange: (delay: Delay) => void;
-  readOnly: boolean;
 }
 
-export function DelayField({ label, value, onChange, readOnly }: Props) {
+export function DelayField({ label, value, onChange }: Props) {
   const [typed, setTyped] = useState<string | null>(null);
 
   function type(text: string) {
@@ -31,7 +30,6 @@ export function DelayField({ label, value, onChange, readOnly }: Props) {
           label="Wait"
           kind="amount"
           selectTextOnFocus
-          readOnly={readOnly}
           style={styles.amount}
           value={typed ?? String(value.amount)}
           onChange={type}

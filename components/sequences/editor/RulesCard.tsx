@@ -20,13 +20,15 @@ export function RulesCard({ title, note, addLabel, choices, children }: Props) {
     <Card>
       <SectionHeading title={title} />
       {children}
-      <Text variant="small" color="muted">
-        {note}
-      </Text>
       {addLabel && (
-        <Row>
-          <Chip icon="add" label={addLabel} onPress={() => setIsAdding(true)} />
-        </Row>
+        <>
+          <Text variant="small" color="muted">
+            {note}
+          </Text>
+          <Row>
+            <Chip icon="add" label={addLabel} onPress={() => setIsAdding(true)} />
+          </Row>
+        </>
       )}
       {isAdding && <TwoStepPicker title={`${title}…`} choices={choices(close)} onClose={close} />}
     </Card>

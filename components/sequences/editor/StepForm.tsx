@@ -58,17 +58,20 @@ export function StepForm(props: StepProps) {
   const hasTemplates = step.channel !== 'task' && !isReadOnly;
   return (
     <>
-      <Segments
-        options={optionsOf(STEP_CHANNEL_LABELS)}
-        value={step.channel}
-        onChange={(channel) => changeStep(step.id, { channel })}
-      />
-      <DelayField
-        label={isFirst ? 'Wait after they enter' : 'Wait after the step before'}
-        readOnly={isReadOnly}
-        value={step.delay}
-        onChange={(delay) => changeStep(step.id, { delay })}
-      />
+      {!isReadOnly && (
+        <>
+          <Segments
+            options={optionsOf(STEP_CHANNEL_LABELS)}
+            value={step.channel}
+            onChange={(channel) => changeStep(step.id, { channel })}
+          />
+          <DelayField
+            label={isFirst ? 'Wait after they enter' : 'Wait after the step before'}
+            value={step.delay}
+            onChange={(delay) => changeStep(step.id, { delay })}
+          />
+        </>
+      )}
       {step.channel === 'task' ? <TaskWords {...props} /> : <MessageWords {...props} />}
       {(hasTemplates || !isTablet) && (
         <Row>
@@ -86,13 +89,12 @@ export function StepForm(props: StepProps) {
         </Row>
       )}
       <LinkedPageField {...props} />
-      <ConditionField
-        disabled={isReadOnly}
-        value={step.onlyIf}
-        onChange={(onlyIf) => changeStep(step.id, { onlyIf })}
-      />
       {!isReadOnly && (
         <>
+          <ConditionField
+            value={step.onlyIf}
+            onChange={(onlyIf) => changeStep(step.id, { onlyIf })}
+          />
           <Divider />
           <StepTools {...props} />
         </>
