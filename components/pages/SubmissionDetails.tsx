@@ -1,8 +1,8 @@
-import { Banner, Card, Column, LinkRow, SectionHeading, Text } from '@/components/ui';
+import { ContactLink } from '@/components/contacts/ContactLink';
+import { Banner, Card, Column, SectionHeading, Text } from '@/components/ui';
 import { DIRECT_SOURCE } from '@/domain/pages/results';
 import type { Submission } from '@/domain/pages/types';
 import { useFormat } from '@/hooks/core/useFormat';
-import { useNavigator } from '@/hooks/core/useNavigator';
 import { useOfferedAddresses } from '@/hooks/usePageResults';
 
 function Fact({ label, value }: { label: string; value: string | null }) {
@@ -32,17 +32,11 @@ function OfferedAddresses({ submission }: { submission: Submission }) {
 
 export function SubmissionDetails({ submission }: { submission: Submission }) {
   const { contactId, contactName, name, email, phone, textConsent, answers } = submission;
-  const { open } = useNavigator();
   const format = useFormat();
   const when = format.dateTime(submission.createdAt);
   return (
     <>
-      <LinkRow
-        icon="person-outline"
-        title={contactName}
-        detail="Open contact"
-        onPress={() => open('ContactDetail', { contactId })}
-      />
+      <ContactLink contactId={contactId} contactName={contactName} />
       <SectionHeading title="What they entered" />
       <Card>
         <Fact label="Name" value={name} />

@@ -112,6 +112,21 @@ test('a sign-up shows its answers and opens its contact', async () => {
   await expectText('Signed up on Spring offer');
 });
 
+test("a customer's new phone is accepted from their sign-up", async () => {
+  const { business, url } = await businessWithOffer();
+  const { id: contactId, email } = await business.addContact({ name: 'Ann Lee', phone: null });
+  await business.owner.call('setContactStage', { contactId, stage: 'customer' });
+  await submit(url, { email, phone: '415 555 0132' });
+  await openOffer(business.owner);
+  await tap('Submissions');
+  await tap(/Ann Lee/);
+
+  await tap('Add phone');
+
+  await expectText('Added to the contact');
+  expect(await business.get('contacts', contactId)).toMatchObject({ phone: '+14155550132' });
+});
+
 test('sign-ups are exported through the share sheet', async () => {
   const { business, url } = await businessWithOffer();
   await submit(url);
