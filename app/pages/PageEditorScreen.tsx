@@ -4,6 +4,7 @@ import { EditorPanes } from '@/components/pages/editor/EditorPanes';
 import { PublishChecklist } from '@/components/pages/editor/PublishChecklist';
 import { PagePreview } from '@/components/pages/PagePreview';
 import { ShareCard } from '@/components/pages/ShareCard';
+import { FormSequenceCard } from '@/components/sequences/FormSequenceCard';
 import { Button, LoadedScreen, Screen, Sheet, Text } from '@/components/ui';
 import type { ScreenProps } from '@/constants/routes';
 import { nameOf, statusOf } from '@/domain/pages/status';
@@ -43,9 +44,11 @@ function PageEditor({ draft, page }: { draft: DraftHandle<'pages'>; page: Page }
       {outcome?.kind === 'live' && (
         <Sheet title="Your page is live" onClose={dismiss}>
           <Text color="softText">
-            Anyone with the link can see it. Later edits stay in your draft until you publish again.
+            Anyone with the link can see it. Later changes stay in your draft until you publish
+            again.
           </Text>
           <ShareCard title={nameOf(page)} slug={outcome.slug} />
+          <FormSequenceCard pageId={page.id} onLeave={dismiss} />
         </Sheet>
       )}
     </Screen>

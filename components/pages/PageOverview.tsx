@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { ReadOnlyBanner } from '@/components/drafts/DraftOwnership';
+import { FormSequenceCard } from '@/components/sequences/FormSequenceCard';
 import {
   Button,
   Card,
@@ -27,9 +28,9 @@ import { ShareCard } from './ShareCard';
 import { STATUS_PILLS } from './statusPills';
 
 const STATUS_NOTES: Record<PageStatus, string> = {
-  draft: 'Only your team can see it. Publish it to get its link.',
+  draft: 'Only your team can see it. Publish it from the editor to get its link.',
   published: 'Visitors see the latest version.',
-  edited: "It has edits that visitors don't see yet.",
+  edited: 'It has changes that are not published yet.',
   unpublished: 'Its link shows “Page not found”.',
 };
 
@@ -66,7 +67,7 @@ function StatusCard({ page, event, isMine, publish }: Props) {
         />
         {isMine && (status === 'edited' || status === 'unpublished') && (
           <Button
-            label={status === 'edited' ? 'Publish edits' : 'Publish again'}
+            label={status === 'edited' ? 'Publish changes' : 'Publish again'}
             busy={publish.isRunning}
             disabled={!isOnline}
             onPress={publish.run}
@@ -110,6 +111,7 @@ export function PageOverview(props: Props) {
       )}
       {page.live?.isPublished && <ShareCard title={page.content.title} slug={page.live.slug} />}
       {page.live && <Totals pageId={page.id} />}
+      <FormSequenceCard pageId={page.id} />
       {page.live && <PageTraffic pageId={page.id} />}
     </ScrollBody>
   );

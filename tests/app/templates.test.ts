@@ -31,6 +31,16 @@ test('"Use" turns a funnel into a page and a sequence of your own, linked', asyn
   expect(await business.get('formLinks', page.id)).toMatchObject({ sequenceId: sequence.id });
 });
 
+test("a funnel's page warns that its sequence is a draft, and leads to it", async () => {
+  await openTemplates();
+  await tap('Book consultations');
+  await tap('Use');
+
+  await tap(/It sends nothing until it is activated/);
+
+  await expectText('Draft · 4 steps over 8 days');
+});
+
 test('"Use" copies an email into your own templates, where it can be edited', async () => {
   const business = await copyAnEmail();
 
