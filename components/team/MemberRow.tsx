@@ -18,10 +18,10 @@ export function MemberRow({ member, onPress }: { member: Member; onPress: () => 
       <Divider />
       <SwitchField
         label="On duty"
-        hint={phone === null ? 'Needs a forwarding phone' : phone}
+        hint={phone === null ? 'Add a forwarding phone first' : phone}
         value={member.onDuty}
-        disabled={!phone}
-        onChange={setOnDuty.run}
+        disabled={phone === undefined}
+        onChange={phone === null ? onPress : setOnDuty.run}
       />
     </Card>
   );

@@ -25,7 +25,9 @@ function InviteRow({ invite }: { invite: Invite }) {
       <Row gap="md">
         <IconTile name="mail-outline" tone={hasExpired ? 'grey' : 'amber'} />
         <Column gap="none" accessible fill>
-          <Text variant="label">{invite.email}</Text>
+          <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
+            {invite.email}
+          </Text>
           <Text variant="small" color="muted">
             {hasExpired
               ? 'Expired. Invite them again'
