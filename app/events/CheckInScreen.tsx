@@ -44,7 +44,7 @@ function CheckIn({ event }: { event: LiveEvent }) {
     <Column gap="sm">
       {hasTickets && <Segments options={optionsOf(WAYS)} value={way} onChange={setWay} />}
       {way === 'names' && (
-        <SearchField label="Find a guest" value={door.search} onChange={door.setSearch} />
+        <SearchField label="Search guests" value={door.search} onChange={door.setSearch} />
       )}
       {refused && (
         <Banner

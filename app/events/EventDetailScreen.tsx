@@ -47,7 +47,7 @@ function PublishedEvent({ draft, event }: { draft: EventDraft; event: LiveEvent 
     <Row>
       <Button
         kind="secondary"
-        icon="paper-plane-outline"
+        icon="chatbubbles-outline"
         label="Message"
         onPress={() => open('MessageGuests', { eventId, group })}
         fill

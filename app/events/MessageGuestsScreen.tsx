@@ -20,7 +20,7 @@ import {
 import { useLiveEvent } from '@/hooks/useEvents';
 import { useGroupMessageForm } from '@/hooks/useGuests';
 
-const CHANNELS = optionsOf({ email: 'Email', sms: 'Text' });
+const CHANNELS = optionsOf({ email: 'Email', sms: 'SMS' });
 const LEFT_OUT = {
   email: 'Anyone who has unsubscribed or gave no email is left out.',
   sms: 'Only guests who agreed to texts get it.',
@@ -42,7 +42,7 @@ function GroupMessageForm({ event, firstGroup }: { event: LiveEvent; firstGroup:
       saveDisabled={event.counts[group] === 0}
     >
       <SelectField label="To" options={groups} {...form.field('group')} />
-      <Field label="By" hint={LEFT_OUT[channel]}>
+      <Field label="Send by" hint={LEFT_OUT[channel]}>
         <Segments options={CHANNELS} {...form.field('channel')} />
       </Field>
       {channel === 'email' && <TextField label="Subject" {...form.field('subject')} />}

@@ -1,7 +1,8 @@
 import { ImageField } from '@/components/images/ImageField';
 import { ColorField } from '@/components/pages/ColorField';
 import { PageThumbnail } from '@/components/pages/PageThumbnail';
-import { Banner, Column, FormScreen, Row, Screen, ScrollBody, TextField } from '@/components/ui';
+import { OwnerOnlyNote } from '@/components/settings/OwnerOnly';
+import { Column, FormScreen, Row, Screen, ScrollBody, TextField } from '@/components/ui';
 import { fillBlanks } from '@/domain/pages/blanks';
 import { LOGO_FIT } from '@/domain/pages/photos';
 import { PAGE_TEMPLATES } from '@/domain/pages/templates';
@@ -68,11 +69,7 @@ export function BrandSettingsScreen() {
     <Screen title="Brand">
       <ScrollBody>
         <Samples />
-        <Banner
-          tone="blue"
-          icon="lock-closed-outline"
-          text="Only the Owner can change the logo, the color and the privacy link."
-        />
+        <OwnerOnlyNote what="change the logo, the color and the privacy link" />
       </ScrollBody>
     </Screen>
   );

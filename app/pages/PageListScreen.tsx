@@ -26,7 +26,7 @@ export function PageListScreen() {
           icon: 'browsers-outline',
           title: 'No pages yet',
           text: 'A landing page turns visitors into contacts. Start from a template and publish it in minutes.',
-          action: { label: 'Make your first page', onPress: add },
+          action: { label: 'New page', onPress: add },
         }}
         renderRow={(page) => <PageRow page={page} selected={page.id === selectedId} />}
       />

@@ -17,7 +17,7 @@ export function CreateWorkspaceScreen() {
   return (
     <WelcomeFrame
       title={isInvited ? "You're invited" : 'Create workspace'}
-      text={`You're signed in as ${user?.email}.`}
+      text={`Signed in as ${user?.email}`}
     >
       {error !== null && (
         <Banner

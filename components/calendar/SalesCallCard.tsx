@@ -11,7 +11,7 @@ import { useHasMemberLeft } from '@/hooks/useSalesCalls';
 export const OUTCOME_TONES: Record<Outcome, Tone> = {
   completed: 'green',
   noShow: 'red',
-  rescheduled: 'blue',
+  rescheduled: 'grey',
   cancelled: 'grey',
 };
 
@@ -22,7 +22,7 @@ function statusPill(call: SalesCall, now: Instant, hasMemberLeft: boolean): Pill
   }
   if (hasStarted(call, now)) return { label: 'Needs outcome', tone: 'amber' };
   if (hasMemberLeft) return { label: 'Member left', tone: 'amber' };
-  return { label: 'Scheduled', tone: 'brand' };
+  return { label: 'Scheduled', tone: 'blue' };
 }
 
 interface Props {

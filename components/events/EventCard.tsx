@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 
-import { Card, Column, Detail, Divider, Meter, Pill, Row, Text } from '@/components/ui';
+import { Card, Column, Detail, Divider, Meter, Row, Text, TitleRow } from '@/components/ui';
 import { radius } from '@/constants/theme';
 import { countOf, formatCount } from '@/domain/core/text';
 import { formatDateTime } from '@/domain/core/time';
@@ -59,10 +59,11 @@ export function EventCard({ details, event }: Props) {
       <Row gap="md" align="flex-start">
         <DateLeaf event={details} />
         <Column gap="none" fill>
-          <Text variant="heading">{title}</Text>
+          <TitleRow status={eventPill(event, now)}>
+            <Text variant="heading">{title}</Text>
+          </TitleRow>
           <Text color="softText">{eventDate(details)}</Text>
         </Column>
-        <Pill {...eventPill(event, now)} />
       </Row>
       <Column gap="sm">
         <Detail icon="time-outline" text={eventHours(details)} />

@@ -25,7 +25,7 @@ function turnoutOf({ counts, capacity, isPast, cancelledAt }: LiveEvent): string
   const taken = formatCount(seatsTaken(counts));
   if (cancelledAt !== null) return `${taken} had registered`;
   if (isPast) return `${formatCount(counts.attended)} of ${taken} came`;
-  const going = capacity === null ? `${taken} going` : `${taken} of ${formatCount(capacity)}`;
+  const going = capacity === null ? `${taken} going` : `${taken} of ${formatCount(capacity)} going`;
   return counts.waiting > 0 ? `${going}, ${formatCount(counts.waiting)} waiting` : going;
 }
 
@@ -64,7 +64,7 @@ export function PublishedEvents({ isPast, onCreate }: { isPast: boolean; onCreat
     <Banner
       tone="amber"
       text={`${ended.title} has ended. Who came?`}
-      action={{ label: 'Check', onPress: () => open('CheckIn', { eventId: ended.id }) }}
+      action={{ label: 'Check in', onPress: () => open('CheckIn', { eventId: ended.id }) }}
     />
   );
   return (
@@ -77,7 +77,7 @@ export function PublishedEvents({ isPast, onCreate }: { isPast: boolean; onCreat
         text: isPast
           ? 'Events move here when they end, with who came.'
           : 'Host a webinar or a workshop. Tickets, reminders and the waitlist are taken care of.',
-        action: { label: 'Create an event', onPress: onCreate },
+        action: { label: 'New event', onPress: onCreate },
       }}
       renderRow={(event) => <EventRow eventId={event.id} details={event} event={event} />}
     />
@@ -92,7 +92,7 @@ export function DraftEvents({ onCreate }: { onCreate: () => void }) {
         icon: 'create-outline',
         title: 'No drafts',
         text: 'An event waits here until it is published.',
-        action: { label: 'Create an event', onPress: onCreate },
+        action: { label: 'New event', onPress: onCreate },
       }}
       renderRow={({ id, content }) => <EventRow eventId={id} details={content} event={null} />}
     />

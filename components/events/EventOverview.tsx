@@ -40,7 +40,7 @@ export function EventOverview({ draft, event, actions: { page, isMine, openPage 
       {hasEdits && (
         <Banner
           tone="amber"
-          text="You have changes that guests don't see yet."
+          text="It has changes that are not published yet."
           action={{ label: 'Review', onPress: () => open('EditEvent', { eventId: draft.id }) }}
         />
       )}
@@ -57,7 +57,7 @@ export function EventOverview({ draft, event, actions: { page, isMine, openPage 
       {page?.live?.isPublished && <ShareCard title={details.title} slug={page.live.slug} />}
       <LinkRow
         icon="browsers-outline"
-        title={isMine ? 'Edit the page' : 'View the page'}
+        title={isMine ? 'Edit page' : 'View page'}
         detail={isMine ? PAGE_NOTES[page ? statusOf(page) : 'draft'] : null}
         onPress={openPage}
       />

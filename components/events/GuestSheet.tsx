@@ -75,7 +75,7 @@ export function GuestSheet({ event, guest: asListed, onClose }: Props) {
         {submissionId && (
           <OptionRow
             icon="document-text-outline"
-            label="See the form that they sent"
+            label="Open submission"
             onPress={() => leaveFor('Submission', { submissionId })}
           />
         )}

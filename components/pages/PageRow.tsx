@@ -35,7 +35,7 @@ export const PageRow = memo(function PageRow({
         counts && counts.views > 0 && { icon: 'trending-up', text: formatConversion(counts) },
         status === 'edited' && {
           icon: 'create-outline',
-          text: 'Unpublished edits',
+          text: 'Unpublished changes',
           color: 'amber',
         },
       ]}

@@ -31,7 +31,7 @@ export const WELCOME_PAGE = {
       questions: [question('long', 'What is your space like?')],
       tags: ['consultation'],
       buttonLabel: 'Request my call',
-      thanks: "We'll be in touch within one business day to find a time that suits you.",
+      thanks: "We'll be in touch within one business day to find a time that works for you.",
     }),
     newBlock('faq', {
       items: items({
@@ -60,6 +60,6 @@ export const GUIDE_PAGE = {
 
 export const OFFER_DRAFT = {
   ...PAGE_TEMPLATES.offer.content,
-  title: 'Spring tidy-up offer',
-  slug: 'spring-tidy-up-offer',
+  title: 'Spring cleanup offer',
+  slug: 'spring-cleanup-offer',
 };

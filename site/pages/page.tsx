@@ -85,7 +85,7 @@ function thanksOf({ content, event }: Scene, isWaiting: boolean) {
   if (isWaiting) {
     return {
       title: "You're on the waitlist",
-      text: "If a seat comes free, it's yours in turn, and we'll tell you at once.",
+      text: "Seats that open up go to the waitlist in order. We'll tell you as soon as one is yours.",
     };
   }
   const form = formOf(content);

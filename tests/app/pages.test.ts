@@ -73,7 +73,7 @@ test("a template's blanks are asked for on the way to publishing", async () => {
   const business = await createBusiness({ hasNumber: false });
   await openApp(business.owner);
   await openSection('Pages');
-  await tap('Make your first page');
+  await tap('New page');
   await tap(/^Special offer/);
 
   await tap('Publish');

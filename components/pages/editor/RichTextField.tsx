@@ -51,8 +51,8 @@ export function RichTextField({ value, onChange, ...field }: Props) {
         <IconButton icon="list" label="List" onPress={() => format('list')} />
         <IconButton icon="link" label="Link" onPress={() => format('link')} />
         <IconButton
-          icon="documents-outline"
-          label="Insert a template"
+          icon="document-text-outline"
+          label="Insert template"
           onPress={() => setIsPicking(true)}
         />
       </Row>

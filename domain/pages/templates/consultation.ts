@@ -29,7 +29,7 @@ export const consultation = template(
       questions: [question('long', 'What would you like help with?')],
       tags: ['consultation'],
       buttonLabel: 'Request my call',
-      thanks: "We'll be in touch within one business day to find a time that suits you.",
+      thanks: "We'll be in touch within one business day to find a time that works for you.",
     }),
     newBlock('faq', {
       items: items({

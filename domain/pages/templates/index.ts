@@ -17,7 +17,7 @@ export function eventPageContent(title: string, slug: string): PageContent {
   const form = newBlock('form', {
     title: 'Save your seat',
     buttonLabel: 'Register',
-    thanks: 'Your confirmation is on its way, with your ticket and a calendar entry.',
+    thanks: 'Your confirmation is on its way, with your ticket and a calendar invite.',
   });
   return { ...pageOf(title, 'fresh', [newBlock('event'), form]), slug };
 }

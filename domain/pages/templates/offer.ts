@@ -9,7 +9,7 @@ export const offer = template(
     newBlock('hero', {
       eyebrow: 'New customers, until [last day]',
       title: 'Your first visit, [discount] off',
-      text: "Been meaning to try us? Here's your reason. Claim it now and come in when it suits you.",
+      text: "Been meaning to try us? Here's your reason. Claim it now and come in when it works for you.",
       buttonLabel: '',
     }),
     newBlock('form', {

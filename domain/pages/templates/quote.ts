@@ -39,7 +39,8 @@ export const quote = template(
     }),
     newBlock('faq', {
       items: items({
-        'Do you need to visit first?': "For bigger jobs, yes. We'll arrange a time that suits you.",
+        'Do you need to visit first?':
+          "For bigger jobs, yes. We'll arrange a time that works for you.",
         'Can the price change?': 'Only if the job does, and never before you have agreed to it.',
         'Which areas do you cover?': 'We work in and around [your town]. Farther out? Just ask.',
       }),

@@ -2,7 +2,7 @@ import { newBlock } from '../blocks';
 import { question, template } from './parts';
 
 export const waitingList = template(
-  'Waiting list',
+  'Waitlist',
   'For a new class, product, menu or location',
   'editorial',
   [
@@ -15,7 +15,7 @@ export const waitingList = template(
     newBlock('form', {
       title: 'Join the list',
       questions: [question('short', 'What are you most hoping for?')],
-      tags: ['waiting list'],
+      tags: ['waitlist'],
       buttonLabel: 'Save my place',
       thanks: "You're on the list. You'll hear from us before anyone else does.",
     }),
