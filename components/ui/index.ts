@@ -5,7 +5,7 @@ export { Card } from './Card';
 export { BarChart, Meter } from './Charts';
 export { Chip, ChipRow } from './Chips';
 export { DateTimeField } from './DateTimeField';
-export { Field, FieldButton, type FieldFrameProps } from './Field';
+export { Field, type FieldFrameProps } from './Field';
 export { FormScreen } from './FormScreen';
 export { HeroCard, ResultsCard } from './HeroCard';
 export { Icon, IconTile } from './Icon';

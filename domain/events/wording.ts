@@ -16,7 +16,7 @@ export function eventDate({ startAt, timezone }: Times): string {
 }
 
 /** "5:00 PM (New York time)". */
-export function eventStartTime({ startAt, timezone }: Times): string {
+function eventStartTime({ startAt, timezone }: Times): string {
   return `${formatTime(startAt, timezone)} (${zoneLabel(timezone)})`;
 }
 

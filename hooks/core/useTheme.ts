@@ -2,7 +2,7 @@ import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
 import { palettes, size, type Palette } from '@/constants/theme';
 
-export function useScheme(): keyof typeof palettes {
+function useScheme(): keyof typeof palettes {
   return useColorScheme() === 'dark' ? 'dark' : 'light';
 }
 

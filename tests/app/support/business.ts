@@ -44,7 +44,7 @@ export function newPhone() {
 }
 
 /** Someone signed in on a device of their own, who calls the real functions. */
-export async function signInElsewhere(name, { workspaceId = null, email = newEmail() } = {}) {
+async function signInElsewhere(name, { workspaceId = null, email = newEmail() } = {}) {
   const backend = connectToEmulators(HOST, inMemoryPersistence, randomUUID());
   openDatabases.push(backend.db);
   await signInWithGoogle(backend, googleIdTokenFor({ email, name }));
