@@ -1,7 +1,7 @@
 import { useRef, useState, type ComponentProps, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 
-import { Chip, ChipRow, Field, Input, Row, type TextField } from '@/components/ui';
+import { Chip, ChipRow, Column, Field, Input, Row, type TextField } from '@/components/ui';
 import { MERGE_FIELDS, mergeTag, type MergeField } from '@/domain/sequences/mergeFields';
 
 interface Selection {
@@ -37,22 +37,25 @@ export function MergeTextField({ fields, hint, error, onChange, ...input }: Prop
     ref.current?.focus();
   }
 
+  // The hint comes before the chips, so that the keyboard does not cover a text's length.
   return (
-    <Field label={input.label} hint={hint} error={error}>
-      <Input
-        {...input}
-        ref={ref}
-        hasError={Boolean(error)}
-        selection={placedCursor}
-        onSelectionChange={({ nativeEvent }) => {
-          cursor.current = nativeEvent.selection;
-          placeCursor(undefined);
-        }}
-        onChange={(text) => {
-          placeCursor(undefined);
-          onChange(text);
-        }}
-      />
+    <Column gap="xs">
+      <Field label={input.label} hint={hint} error={error}>
+        <Input
+          {...input}
+          ref={ref}
+          hasError={Boolean(error)}
+          selection={placedCursor}
+          onSelectionChange={({ nativeEvent }) => {
+            cursor.current = nativeEvent.selection;
+            placeCursor(undefined);
+          }}
+          onChange={(text) => {
+            placeCursor(undefined);
+            onChange(text);
+          }}
+        />
+      </Field>
       {!input.readOnly && (
         <Chips>
           {fields.map((field) => (
@@ -66,6 +69,6 @@ export function MergeTextField({ fields, hint, error, onChange, ...input }: Prop
           ))}
         </Chips>
       )}
-    </Field>
+    </Column>
   );
 }

@@ -73,6 +73,7 @@ export function StepForm(props: StepProps) {
         </>
       )}
       {step.channel === 'task' ? <TaskWords {...props} /> : <MessageWords {...props} />}
+      <LinkedPageField {...props} />
       {(hasTemplates || !isTablet) && (
         <Row>
           <TemplateButton {...props} />
@@ -88,7 +89,6 @@ export function StepForm(props: StepProps) {
           )}
         </Row>
       )}
-      <LinkedPageField {...props} />
       {!isReadOnly && (
         <>
           <ConditionField
