@@ -29,7 +29,7 @@ function EnrollmentDetail({ enrollment }: { enrollment: Enrollment }) {
     </>
   );
   const footer = mayContinue ? (
-    <Button label="Continue from the next step" busy={carryOn.isRunning} onPress={carryOn.run} />
+    <Button label="Resume from the next step" busy={carryOn.isRunning} onPress={carryOn.run} />
   ) : (
     status === 'active' && (
       <Button

@@ -15,8 +15,8 @@ export function SequenceListScreen() {
         empty={{
           icon: 'paper-plane-outline',
           title: 'No sequences yet',
-          text: 'Answer every lead within a second, and follow up by email and text until they reply.',
-          action: { label: 'Write a sequence', onPress: openNew },
+          text: 'Answer every lead right away, and follow up by email and text until they reply.',
+          action: { label: 'New sequence', onPress: openNew },
         }}
         renderRow={(sequence) => (
           <SequenceRow

@@ -10,7 +10,7 @@ import { ENROLLMENT_PILLS } from './looks';
 const EMPTY_TITLES: Record<EnrollmentStatus, string> = {
   active: 'Nobody is in this sequence',
   completed: 'Nobody has reached the end yet',
-  stopped: 'It has stopped for nobody',
+  stopped: "It hasn't stopped for anyone",
 };
 
 export function EnrollmentList({ sequenceId }: { sequenceId: string }) {

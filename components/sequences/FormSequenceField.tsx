@@ -39,7 +39,7 @@ export function FormSequenceField({ pageId }: { pageId: string }) {
       text={sequence && sequenceTitle(sequence.content)}
       hint={
         sequence && !sequence.live
-          ? 'This sequence is a draft. It starts nobody until you activate it in Sequences.'
+          ? 'This sequence is a draft. It sends nothing until you activate it in Sequences.'
           : 'A change here applies at once, without publishing.'
       }
       disabled={!isOnline || link.isRunning}

@@ -42,7 +42,7 @@ export function FormRow({ pageId, onRemove }: Removable & { pageId: string }) {
 }
 
 export function ByHandRow() {
-  return <FactRow icon="hand-left-outline" text="Is enrolled by hand" />;
+  return <FactRow icon="hand-left-outline" text="Is enrolled manually" />;
 }
 
 const styles = StyleSheet.create({

@@ -58,7 +58,7 @@ export function SequenceResults({ sequenceId }: { sequenceId: string }) {
         others={[
           { label: 'Completed', value: formatCount(count('completed')) },
           { label: 'Stopped', value: formatCount(count('stopped')) },
-          { label: 'Entered in all', value: formatCount(totalEntered(count)) },
+          { label: 'Total enrolled', value: formatCount(totalEntered(count)) },
         ]}
       />
       <StepFunnel sequenceId={sequenceId} content={sequence.value} count={count} />

@@ -10,8 +10,8 @@ function Note({ enrollment }: { enrollment: Enrollment }) {
         <Banner
           tone="blue"
           icon="pause-circle-outline"
-          text={`Their reply stopped the sequence ${enrollment.sequenceName}.`}
-          action={{ label: 'Continue', onPress: carryOn.run }}
+          text={`Their reply stopped the sequence “${enrollment.sequenceName}”.`}
+          action={{ label: 'Resume', onPress: carryOn.run }}
         />
       </Column>
       <IconButton icon="close" color="muted" label="Leave it stopped" onPress={leaveStopped.run} />

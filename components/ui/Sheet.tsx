@@ -26,7 +26,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** A bottom sheet on a phone and a centred one on a tablet. It is open while it is mounted. */
+/** A bottom sheet on a phone and a centered one on a tablet. It is open while it is mounted. */
 export function Sheet({ title, onClose, scroll = true, tall, footer, children }: Props) {
   const styles = useStyles();
   const { isTablet } = useLayout();
@@ -51,7 +51,7 @@ export function Sheet({ title, onClose, scroll = true, tall, footer, children }:
         visible
         onDismiss={onClose}
         overlayAccessibilityLabel="Dismiss"
-        style={[isTablet ? styles.centred : styles.atBottom, { marginBottom: keyboardHeight }]}
+        style={[isTablet ? styles.centered : styles.atBottom, { marginBottom: keyboardHeight }]}
         contentContainerStyle={styles.frame}
       >
         <Animated.View
@@ -83,7 +83,7 @@ export function Sheet({ title, onClose, scroll = true, tall, footer, children }:
 
 const useStyles = makeStyles((palette) => ({
   atBottom: { justifyContent: 'flex-end' },
-  centred: { justifyContent: 'center' },
+  centered: { justifyContent: 'center' },
   frame: { alignSelf: 'center', shadowOpacity: 0 },
   sheet: {
     borderTopLeftRadius: radius.sheet,

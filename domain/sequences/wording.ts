@@ -8,7 +8,7 @@ import type { Condition, Goal, Step, StepChannel, StopReason, Trigger } from './
 
 export const STEP_CHANNEL_LABELS: Record<StepChannel, string> = {
   email: 'Email',
-  sms: 'Text',
+  sms: 'SMS',
   task: 'Task',
 };
 

@@ -65,14 +65,14 @@ test('acceptance check 4, reply stops a sequence: the enrollment is stopped and 
   ]);
 });
 
-test('the conversation says that a reply stopped the sequence, and continues it on a tap', async () => {
+test('the conversation says that a reply stopped the sequence, and resumes it on a tap', async () => {
   const business = await replyToNurture();
   await tap(/^Maya Chen/);
-  await expectText('Their reply stopped the sequence Nurture.');
+  await expectText('Their reply stopped the sequence “Nurture”.');
 
-  await tap('Continue');
+  await tap('Resume');
 
-  await expectNoText('Their reply stopped the sequence Nurture.');
+  await expectNoText('Their reply stopped the sequence “Nurture”.');
   expect(await business.list('enrollments')).toMatchObject([{ status: 'active' }]);
 });
 
@@ -108,7 +108,7 @@ test('activating says all that is missing', async () => {
   await openApp(business.owner);
   await openSection('Sequences');
   await tap('New sequence');
-  await tap('Add step: Text');
+  await tap('Add step: SMS');
   await typeInto('Message', 'Hi {{nickname}}');
 
   await tap('Activate');

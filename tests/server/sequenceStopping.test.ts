@@ -126,7 +126,7 @@ describe('continuing after a reply', () => {
 
     await signal(business, contact.id, { kind: 'paid' });
 
-    await expect(carryOn()).rejects.toThrow('can no longer be continued');
+    await expect(carryOn()).rejects.toThrow('can no longer be resumed');
   });
 
   test('is refused once they have been enrolled again', async () => {
@@ -134,6 +134,6 @@ describe('continuing after a reply', () => {
 
     await enroll();
 
-    await expect(carryOn()).rejects.toThrow('can no longer be continued');
+    await expect(carryOn()).rejects.toThrow('can no longer be resumed');
   });
 });

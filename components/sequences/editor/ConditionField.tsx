@@ -5,7 +5,7 @@ import { conditionLabel } from '@/domain/sequences/wording';
 import { RULE_ICONS } from '../looks';
 import { StagePicker, TagPicker, TwoStepPicker, type Choice } from '../pickers';
 
-const LABEL = 'For whom';
+const LABEL = 'Who gets this step';
 
 interface Props {
   value: Condition | null;
@@ -16,7 +16,7 @@ export function ConditionField({ value, onChange }: Props) {
   const choices = (close: () => void): Choice[] => [
     { label: 'Everyone', icon: 'people-outline', onPick: () => onChange(null) },
     ...[true, false].map((has) => ({
-      label: `Only if they ${has ? 'have' : 'lack'} a tag`,
+      label: `Only if they ${has ? 'have' : "don't have"} a tag`,
       icon: RULE_ICONS.tag,
       picker: <TagPicker onPick={(tag) => onChange({ kind: 'tag', tag, has })} onClose={close} />,
     })),

@@ -66,7 +66,7 @@ export function StepForm(props: StepProps) {
             onChange={(channel) => changeStep(step.id, { channel })}
           />
           <DelayField
-            label={isFirst ? 'Wait after they enter' : 'Wait after the step before'}
+            label={isFirst ? 'Wait after enrollment' : 'Wait after the step before'}
             value={step.delay}
             onChange={(delay) => changeStep(step.id, { delay })}
           />

@@ -19,7 +19,7 @@ import { MergeTextField } from '../MergeTextField';
 import { PagePicker } from '../pickers';
 
 const EMAIL_HINT =
-  'What follows | is used when a field is empty. A paragraph such as “Book now: https://…” becomes a button.';
+  'In {{first_name|there}}, “there” is used when the name is missing. A paragraph such as “Book now: https://…” becomes a button.';
 
 export interface StepProps {
   editor: SequenceEditor;
@@ -114,7 +114,7 @@ export function TemplateButton({ editor, step }: StepProps) {
     <>
       <Button
         kind="secondary"
-        icon="albums-outline"
+        icon="document-text-outline"
         label="Template"
         onPress={() => setIsOpen(true)}
         compact

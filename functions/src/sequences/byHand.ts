@@ -74,7 +74,7 @@ export async function continueEnrollment(
     const before = seen.data();
     if (before.status !== 'stopped') return;
     if (!before.mayContinue) {
-      throw new Refusal('failed-precondition', 'This sequence can no longer be continued');
+      throw new Refusal('failed-precondition', 'This sequence can no longer be resumed');
     }
     const sequence = await readSequence(caller, before.sequenceId);
     const enrollment = reopened(before, sequence, caller.now());

@@ -34,7 +34,7 @@ export function readEnrollmentsOf(tenant: Tenant, contactId: string) {
 function timelineTitle(before: Enrollment | undefined, { status, sequenceName }: Enrollment) {
   if (!before) return `Enrolled in ${sequenceName}`;
   if (before.status === status || status === 'completed') return null;
-  return `${sequenceName} ${status === 'stopped' ? 'stopped' : 'continued'}`;
+  return `${sequenceName} ${status === 'stopped' ? 'stopped' : 'resumed'}`;
 }
 
 /** Every enrollment is written here, which keeps the results and the timeline in step with it. */
