@@ -15,7 +15,7 @@ export const WELCOME_PAGE = {
     newBlock('benefits', {
       title: 'What half an hour gets you',
       items: items({
-        'A read of your space': 'Light, soil, wind and neighbours, and what each of them allows.',
+        'A read of your space': 'Light, soil, wind and neighbors, and what each of them allows.',
         'Plants that will thrive':
           'A short list for Brooklyn winters and the time you really have.',
         'An honest budget': 'What to do now, what can wait, and what you can do yourself.',

@@ -1,5 +1,6 @@
 import { DAY, HOUR, MINUTE, type Instant } from '@/domain/core/time';
 import type { Submission } from '@/domain/pages/types';
+import { idFrom } from '@/functions/src/core/tokens';
 import { runDueEnrollments } from '@/functions/src/sequences/scheduler';
 
 import { PHONE_BROWSER } from '../server/pages';
@@ -25,7 +26,7 @@ const click: Reaction = async (demo, { email }) => {
 };
 
 const reply =
-  (text: string): Reaction =>
+  (text: string, answer: string): Reaction =>
   async (demo, { email, contactId }) => {
     await demo.receiveEmail({
       from: email,
@@ -33,7 +34,32 @@ const reply =
       text,
     });
     await demo.owner.call('markConversationRead', { contactId });
+    demo.clock.advance(12 * MINUTE);
+    await demo.owner.call('sendMessage', {
+      messageId: idFrom('answer', contactId),
+      contactId,
+      channel: 'email',
+      subject: '',
+      body: answer,
+    });
   };
+
+const PROMPT_REPLIES: Record<string, Reaction> = {
+  'guide-page': reply(
+    'Love the guide! Would ferns do well on a north-facing stoop?',
+    'They would. Try Christmas fern: it stays green all winter.',
+  ),
+  'quote-page': reply(
+    'The patio is about 12 by 15 feet. We hope to use it by May.',
+    'May is doable. We can come and measure any weekday morning.',
+  ),
+  [WELCOME_PAGE_ID]: reply(
+    'Thanks for the quick answer! Could we talk it through on Saturday morning?',
+    'Saturday works. Talk to you at 10!',
+  ),
+};
+
+const replyPromptly: Reaction = async (demo, lead) => PROMPT_REPLIES[lead.pageId]?.(demo, lead);
 
 const hireUs: Reaction = (demo, { contactId }) =>
   demo.owner.call('setContactStage', { contactId, stage: 'customer' });
@@ -44,11 +70,17 @@ const unsubscribe: Reaction = (demo, { email }) =>
 /** What a page's leads do, in turn, and how long after signing up. */
 const REACTIONS: [after: number, reaction: Reaction][] = [
   [20 * MINUTE, click],
-  [3 * HOUR, reply('Thanks for the quick answer! Could we talk it through on Saturday morning?')],
+  [3 * HOUR, replyPromptly],
   [4 * DAY + HOUR, click],
   [2 * DAY, hireUs],
   [45 * MINUTE, click],
-  [DAY + 5 * HOUR, reply('Sorry for the slow reply. We are away until next week, but yes please.')],
+  [
+    DAY + 18 * HOUR,
+    reply(
+      'Sorry for the slow reply. We are away until next week, but yes please.',
+      'No rush. Write when you are back, and enjoy the trip!',
+    ),
+  ],
   [2 * HOUR, unsubscribe],
 ];
 

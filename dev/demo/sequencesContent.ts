@@ -12,13 +12,13 @@ export const WELCOME: Partial<SequenceContent> = {
       id: 'welcome',
       channel: 'email',
       subject: 'Welcome, {{first_name|neighbor}}!',
-      body: "Hi {{first_name|there}},\n\nThank you for getting in touch. Every garden of ours starts with a walk around yours, and that first visit is free.\n\nJust reply with a day or two that would suit you, and I'll find us a time.\n\n{{sender}}\n{{business}}",
+      body: "Hi {{first_name|there}},\n\nThank you for getting in touch. Every garden of ours starts with a talk about yours, and that first call is free.\n\nJust reply with a day or two that work for you, and I'll find us a time.\n\n{{sender}}\n{{business}}",
     }),
     newStep({
       id: 'nudge',
       channel: 'sms',
       delay: days(1),
-      body: 'Hi {{first_name|there}}, Alex at Willow & Fern here. Would a weekday or a Saturday suit you better for your free visit? Reply STOP to opt out.',
+      body: 'Hi {{first_name|there}}, Alex at Willow & Fern here. Would a weekday or a Saturday work better for your free call? Reply STOP to opt out.',
     }),
   ],
 };
@@ -88,7 +88,7 @@ export const SPRING_UPKEEP: Partial<SequenceContent> = {
       id: 'offer',
       channel: 'email',
       subject: 'Shall we wake your garden up?',
-      body: 'Hi {{first_name|there}},\n\nWe are booking spring clean-ups: pruning, fresh mulch and a feed, all in one morning. Reply with a week that suits you.\n\n{{sender}}',
+      body: 'Hi {{first_name|there}},\n\nWe are booking spring clean-ups: pruning, fresh mulch and a feed, all in one morning. Reply with a week that works for you.\n\n{{sender}}',
     }),
     newStep({
       id: 'call',

@@ -44,7 +44,14 @@ async function addTask(demo: Demo, assigneeId: string, task: DemoTask) {
   if (task.done) await demo.put('tasks', { ...(await demo.get('tasks', taskId)), done: true });
 }
 
+/** The sequences have been making tasks for weeks, and a real team would have done the old ones. */
+async function finishOldTasks(demo: Demo) {
+  const old = (await demo.list('tasks')).filter(({ dueAt }) => dueAt < demo.day(-2));
+  for (const task of old) await demo.put('tasks', { ...task, done: true });
+}
+
 export async function seedTasks(demo: Demo) {
+  await finishOldTasks(demo);
   await demo.goTo(demo.day(-7));
   for (const task of OWNER_TASKS) await addTask(demo, demo.owner.uid, task);
   for (const task of MEMBER_TASKS) await addTask(demo, demo.member.uid, task);
