@@ -24,6 +24,7 @@ module.exports = {
   preset: 'jest-expo/ios',
   testMatch: ['<rootDir>/tests/app/**/*.test.{ts,tsx}'],
   testTimeout: 90_000,
+  maxWorkers: 2,
   // Firebase leaves retry timers running after its app is deleted.
   forceExit: true,
   setupFilesAfterEnv: ['<rootDir>/tests/app/support/setup.ts'],

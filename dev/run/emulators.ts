@@ -1,5 +1,6 @@
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { createInterface } from 'node:readline';
+import { pathToFileURL } from 'node:url';
 import { stripVTControlCharacters } from 'node:util';
 
 import { PROJECT_ID } from '../addresses';
@@ -10,6 +11,7 @@ type Emulator = 'auth' | 'firestore' | 'functions';
 
 const CONFIG = 'firebase.dev.json';
 const LAN_CONFIG = 'firebase.lan.json';
+const FRESH_CONNECTIONS = pathToFileURL('dev/run/freshConnections.mjs');
 const READY = 'All emulators ready';
 // After that, only what the functions log and what goes wrong is worth a line.
 const NEWS = /^(>|⚠|⬢|Error)|Loaded functions|Rules updated/;
@@ -44,6 +46,7 @@ export function startEmulators(emulators: Emulator[], { isOnLan = false } = {}) 
       stdio: ['ignore', 'pipe', 'pipe'],
       env: {
         ...process.env,
+        NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --import=${FRESH_CONNECTIONS}`,
         FUNCTIONS_DISCOVERY_TIMEOUT: '30',
         // The CLI otherwise lists the functions through a server that can outlive it.
         FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',

@@ -4,9 +4,18 @@ import { getExampleNumber, isSupportedCountry } from 'libphonenumber-js';
 import examples from 'libphonenumber-js/mobile/examples';
 import { object, string } from 'yup';
 
+import { parsePhone } from '@/domain/core/phone';
+
 import { GatewayProblem, type GatewayStandIn } from '../core/gateway';
 
 export const DEMO_NUMBER = '+12125550100';
+
+/** A number as someone typed or pasted it into the simulator, in E.164. */
+export function dialed(typed: string): string {
+  const number = parsePhone(typed, 'US');
+  if (!number) throw new Error(`${typed} is not a full phone number. Outside the US, start with +`);
+  return number;
+}
 
 const OFFERED_AT_ONCE = 12;
 const US_AREA_CODES = [207, 208, 302, 307, 401, 406, 603, 605, 701, 802];

@@ -1,7 +1,7 @@
 /** @jsxImportSource preact */
 import type { Panel } from '../core/standIn';
 import { ActionForm, Field } from '../simulator/parts';
-import { DEMO_NUMBER } from './numbers';
+import { DEMO_NUMBER, dialed } from './numbers';
 import type { Texts } from './texts';
 
 export function textsPanel(texts: Texts): Panel {
@@ -16,7 +16,7 @@ export function textsPanel(texts: Texts): Panel {
     ),
     actions: {
       async text({ from = '', to = '', text = '' }) {
-        await texts.receiveText({ from, to, text });
+        await texts.receiveText({ from: dialed(from), to: dialed(to), text });
         return `Texted ${to}`;
       },
     },

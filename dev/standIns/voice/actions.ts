@@ -1,4 +1,5 @@
 import type { Action } from '../core/standIn';
+import { dialed } from '../telephony/numbers';
 import type { CarrierCall, Exchange } from './exchange';
 import type { IncomingCalls } from './incoming';
 
@@ -17,7 +18,7 @@ export function callActions(exchange: Exchange, incoming: IncomingCalls): Record
 
   return {
     async call({ from, to = '' }) {
-      await incoming.callBusiness(from || null, to);
+      await incoming.callBusiness(from ? dialed(from) : null, dialed(to));
       return `Calling ${to}`;
     },
     pickUp: onCall('Picked up', (call, { number = '' }) => exchange.pickUp(call, number)),
