@@ -19,18 +19,17 @@ interface Props extends FieldFrameProps {
   dateOnly?: boolean;
   /** The workspace's, unless given. */
   zone?: string;
-  disabled?: boolean;
 }
 
 /** The date and the time are picked apart, since Android has no picker for both. */
-export function DateTimeField({ value, onChange, dateOnly, disabled, ...props }: Props) {
+export function DateTimeField({ value, onChange, dateOnly, ...props }: Props) {
   const { DatePicker } = useEnvironment().device;
   const { timezone } = useSession().workspace;
   const { label, error, hint, zone = timezone } = props;
   const nextHour = Math.ceil(useNow() / HOUR) * HOUR;
   const [mode, setMode] = useState<'date' | 'time' | null>(null);
   const current = value ?? nextHour;
-  const shared = { disabled, hasError: Boolean(error) };
+  const hasError = Boolean(error);
   // Without a basis, Yoga gives each half a line of its own, since the text in it can grow.
   const { fontScale } = useWindowDimensions();
   const atLeast = (width: number) => ({ flexBasis: width * fontScale, flexGrow: 1, flexShrink: 1 });
@@ -46,7 +45,7 @@ export function DateTimeField({ value, onChange, dateOnly, disabled, ...props }:
       <Row wrap>
         <View style={atLeast(LEAST_WIDTH.date)}>
           <FieldButton
-            {...shared}
+            hasError={hasError}
             label={dateOnly ? label : `${label} date`}
             text={value === null ? null : formatIn(value, zone, 'EEE, MMM d, yyyy')}
             placeholder="Choose a date"
@@ -57,7 +56,7 @@ export function DateTimeField({ value, onChange, dateOnly, disabled, ...props }:
         {!dateOnly && (
           <View style={atLeast(LEAST_WIDTH.time)}>
             <FieldButton
-              {...shared}
+              hasError={hasError}
               label={`${label} time`}
               text={value === null ? null : formatTime(value, zone)}
               placeholder="Time"

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState } from 'react';
 import { FlatList } from 'react-native';
 
 import { fold, tidyLine } from '@/domain/core/text';
@@ -22,7 +22,6 @@ export interface PickerSheetProps<Value> {
   /** Given when the server does the searching. */
   search?: { value: string; onChange: (search: string) => void };
   emptyTitle?: string;
-  footer?: ReactNode;
 }
 
 // A component of its own, because text kept above the sheet's portal reaches its field too late.
@@ -78,10 +77,10 @@ function Choices<Value>(props: PickerSheetProps<Value> & { hasSearch: boolean })
 
 /** Choose one of a list, which gains a search field when it is long. Picking closes it. */
 export function PickerSheet<Value>(props: PickerSheetProps<Value>) {
-  const { title, options, search, onClose, footer } = props;
+  const { title, options, search, onClose } = props;
   const hasSearch = search !== undefined || options.length > MAX_WITHOUT_SEARCH;
   return (
-    <Sheet title={title} onClose={onClose} scroll={false} tall={hasSearch} footer={footer}>
+    <Sheet title={title} onClose={onClose} scroll={false} tall={hasSearch}>
       <Choices {...props} hasSearch={hasSearch} />
     </Sheet>
   );
