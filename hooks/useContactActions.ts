@@ -2,9 +2,9 @@ import type { Contact, ContactAddress, Stage, TextConsent } from '@/domain/conta
 import { showDone } from '@/services/toast';
 
 import { useAction, useHopefulEdit } from './core/useAction';
+import { useConfirmedAction } from './core/useConfirmedAction';
 import { useNavigator } from './core/useNavigator';
 import { useServer } from './core/useServer';
-import { useConfirmedAction } from './useConfirmedAction';
 
 /** Small changes that show at once, and revert with a toast if the server says no. */
 export function useContactEdits(contactId: string) {

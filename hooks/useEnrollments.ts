@@ -12,12 +12,12 @@ import { showDone } from '@/services/toast';
 
 import { useAction } from './core/useAction';
 import { useConfirm } from './core/useConfirm';
+import { useConfirmedAction } from './core/useConfirmedAction';
 import { useFormat, useNow } from './core/useFormat';
 import { useKeptState } from './core/useKeptState';
 import { useList } from './core/useList';
 import { useServer } from './core/useServer';
 import { useSession } from './core/useSession';
-import { useConfirmedAction } from './useConfirmedAction';
 import { useLiveSequence } from './useSequences';
 
 export function useEnrollmentList(sequenceId: string) {

@@ -7,13 +7,13 @@ import { eventPageContent } from '@/domain/pages/templates';
 import { showDone } from '@/services/toast';
 
 import { useAction } from './core/useAction';
+import { useConfirmedAction } from './core/useConfirmedAction';
 import { useDocument } from './core/useDocument';
 import { useNow } from './core/useFormat';
 import { useKeptState } from './core/useKeptState';
 import { useList } from './core/useList';
 import { useNavigator } from './core/useNavigator';
 import { useServer } from './core/useServer';
-import { useConfirmedAction } from './useConfirmedAction';
 import { useCreateDraft, useDraft, useDraftList } from './useDrafts';
 
 const RECENT_EVENTS = 5;

@@ -10,13 +10,13 @@ import { showDone } from '@/services/toast';
 
 import { useAction } from './core/useAction';
 import { useConfirm } from './core/useConfirm';
+import { useConfirmedAction } from './core/useConfirmedAction';
 import { useDocument } from './core/useDocument';
 import { useKeptState } from './core/useKeptState';
 import { useList } from './core/useList';
 import { useNavigator } from './core/useNavigator';
 import { useSchemaForm } from './core/useSchemaForm';
 import { useServer } from './core/useServer';
-import { useConfirmedAction } from './useConfirmedAction';
 import { useCsvExport } from './useCsvExport';
 
 export function useRegistration(registrationId: string) {

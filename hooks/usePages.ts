@@ -10,13 +10,12 @@ import { showDone } from '@/services/toast';
 import { renderPage } from '@/site/pages/page';
 
 import { useAction } from './core/useAction';
-import { useConfirm } from './core/useConfirm';
+import { useConfirmedAction } from './core/useConfirmedAction';
 import { useDocument } from './core/useDocument';
 import { useList } from './core/useList';
 import { useNavigator } from './core/useNavigator';
 import { useServer } from './core/useServer';
 import { useSession } from './core/useSession';
-import { useConfirmedAction } from './useConfirmedAction';
 import { useDeployment } from './useDeployment';
 import { useCreateDraft, useDraft, useDraftList, type DraftHandle } from './useDrafts';
 import { useEventView } from './useEventView';
@@ -115,17 +114,17 @@ export function usePageVersion(versionId: string) {
 /** Restoring fills the draft, and keeps the page's name and address. Null for a teammate's page. */
 export function useRestoreVersion({ pageId, number, content }: PageVersion) {
   const { isMine, edit } = useDraft('pages', pageId);
-  const confirm = useConfirm();
   const { replace } = useNavigator();
-  if (!isMine) return null;
-  return async () => {
-    const isSure = await confirm({
+  const restore = useConfirmedAction(
+    {
       title: `Restore version ${number}?`,
       message: 'It replaces your draft. Visitors see it once you publish.',
       confirmLabel: 'Restore',
-    });
-    if (!isSure) return;
-    edit(({ title, slug }) => ({ ...content, title, slug }));
-    replace('PageEditor', { pageId });
-  };
+    },
+    async () => {
+      edit(({ title, slug }) => ({ ...content, title, slug }));
+      replace('PageEditor', { pageId });
+    },
+  );
+  return isMine ? restore.run : null;
 }

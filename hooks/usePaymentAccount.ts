@@ -3,10 +3,10 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { PAYMENT_ACCOUNT_ID } from '@/domain/payments/types';
 
 import { useAction } from './core/useAction';
+import { useConfirmedAction } from './core/useConfirmedAction';
 import { useDocument } from './core/useDocument';
 import { useServer, useServerAnswer } from './core/useServer';
 import { useSession } from './core/useSession';
-import { useConfirmedAction } from './useConfirmedAction';
 
 /** Always null for a member, whom the rules do not let read it. */
 export function usePaymentAccount() {

@@ -3,12 +3,12 @@ import { saveProfile } from '@/services/profile';
 import { showDone } from '@/services/toast';
 import { signOut } from '@/store/sessionThunks';
 
+import { useConfirmedAction } from './core/useConfirmedAction';
 import { useNavigator } from './core/useNavigator';
 import { useSchemaForm } from './core/useSchemaForm';
 import { useRequireOnline, useServer } from './core/useServer';
 import { useConnection, useSession } from './core/useSession';
 import { useAppDispatch } from './core/useStore';
-import { useConfirmedAction } from './useConfirmedAction';
 
 export function useProfileForm() {
   const connection = useConnection();

@@ -4,10 +4,10 @@ import { selectUnsentCount } from '@/store/outbox';
 
 import { useAction } from './core/useAction';
 import { useConfirm } from './core/useConfirm';
+import { useConfirmedAction } from './core/useConfirmedAction';
 import { useNow } from './core/useFormat';
 import { useServer, useServerAnswer } from './core/useServer';
 import { useAppSelector } from './core/useStore';
-import { useConfirmedAction } from './useConfirmedAction';
 
 /** The rules keep outsiders from listening to invitations, so this asks again each minute. */
 export function useReceivedInvites() {

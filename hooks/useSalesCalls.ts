@@ -7,6 +7,7 @@ import { dayOf, type Day } from '@/domain/core/time';
 import { newId } from '@/services/ids';
 import { showDone } from '@/services/toast';
 
+import { useConfirmedAction } from './core/useConfirmedAction';
 import { useDocument } from './core/useDocument';
 import { useFormat, useNow } from './core/useFormat';
 import { useNavigator } from './core/useNavigator';
@@ -14,7 +15,6 @@ import { useSchemaForm } from './core/useSchemaForm';
 import { useServer } from './core/useServer';
 import { useSession } from './core/useSession';
 import { useCalendarDay } from './useCalendar';
-import { useConfirmedAction } from './useConfirmedAction';
 
 export function useSalesCall(salesCallId: string) {
   return useDocument('salesCalls', salesCallId);

@@ -16,12 +16,12 @@ import { newId } from '@/services/ids';
 import { showDone } from '@/services/toast';
 
 import { useAction } from './core/useAction';
+import { useConfirmedAction } from './core/useConfirmedAction';
 import { useDocument } from './core/useDocument';
 import { useList } from './core/useList';
 import type { Loadable } from './core/useLive';
 import { useNavigator } from './core/useNavigator';
 import { useServer } from './core/useServer';
-import { useConfirmedAction } from './useConfirmedAction';
 import { useCreateDraft, useDraft, useDraftList } from './useDrafts';
 
 export function useSequenceList() {

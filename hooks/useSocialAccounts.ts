@@ -5,12 +5,12 @@ import { socialAccountsQuery } from '@/domain/social/queries';
 import { BACK_TO_APP, NETWORK_LABELS, type Network } from '@/domain/social/types';
 
 import { useAction } from './core/useAction';
+import { useConfirmedAction } from './core/useConfirmedAction';
 import { useDocument } from './core/useDocument';
 import { useList } from './core/useList';
 import { useNavigator } from './core/useNavigator';
 import { useSchemaForm } from './core/useSchemaForm';
 import { useServer } from './core/useServer';
-import { useConfirmedAction } from './useConfirmedAction';
 
 const WHAT_STOPS: Record<Network, string> = {
   facebook: 'Messenger stops reaching your Inbox, and Instagram is disconnected too.',

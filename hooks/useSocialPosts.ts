@@ -14,12 +14,12 @@ import { newId } from '@/services/ids';
 import { showDone, showProblem } from '@/services/toast';
 
 import { useAction } from './core/useAction';
+import { useConfirmedAction } from './core/useConfirmedAction';
 import { useDocument } from './core/useDocument';
 import { useList } from './core/useList';
 import { useNavigator } from './core/useNavigator';
 import { useSchemaForm } from './core/useSchemaForm';
 import { useServer } from './core/useServer';
-import { useConfirmedAction } from './useConfirmedAction';
 
 export function useSocialPosts(network?: Network) {
   return useList(socialPostsQuery(network));

@@ -10,6 +10,7 @@ import { setTaskDone } from '@/services/tasks';
 import { showDone } from '@/services/toast';
 
 import { useAction } from './core/useAction';
+import { useConfirmedAction } from './core/useConfirmedAction';
 import { useDocument } from './core/useDocument';
 import { useNow } from './core/useFormat';
 import { useKeptState } from './core/useKeptState';
@@ -18,7 +19,6 @@ import { useNavigator } from './core/useNavigator';
 import { useSchemaForm } from './core/useSchemaForm';
 import { useRequireOnline, useServer } from './core/useServer';
 import { useConnection, useSession } from './core/useSession';
-import { useConfirmedAction } from './useConfirmedAction';
 
 export function useTask(taskId: string | undefined) {
   return useDocument('tasks', taskId);

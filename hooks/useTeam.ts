@@ -8,6 +8,7 @@ import { showDone } from '@/services/toast';
 
 import { useAction, useHopefulEdit } from './core/useAction';
 import { useConfirm, type Question } from './core/useConfirm';
+import { useConfirmedAction } from './core/useConfirmedAction';
 import { useDocument } from './core/useDocument';
 import { useFormat } from './core/useFormat';
 import { useList } from './core/useList';
@@ -16,7 +17,6 @@ import { useNavigator } from './core/useNavigator';
 import { useSchemaForm } from './core/useSchemaForm';
 import { useServer } from './core/useServer';
 import { useSession } from './core/useSession';
-import { useConfirmedAction } from './useConfirmedAction';
 
 const STEP_DOWN: Question = {
   title: 'Stop being an owner?',

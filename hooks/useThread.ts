@@ -6,10 +6,10 @@ import type { Message } from '@/domain/messages/types';
 import type { QueuedCall } from '@/store/outbox';
 
 import { useAction } from './core/useAction';
+import { useConfirmedAction } from './core/useConfirmedAction';
 import { useList } from './core/useList';
 import { useOutbox } from './core/useOutbox';
 import { useServer } from './core/useServer';
-import { useConfirmedAction } from './useConfirmedAction';
 
 export type UnsentMessage = QueuedCall<'sendMessage'>;
 

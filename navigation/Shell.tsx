@@ -5,9 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Routes } from '@/constants/routes';
 import { size } from '@/constants/theme';
+import { useHardwareBack } from '@/hooks/core/useHardwareBack';
 import { useNavigator } from '@/hooks/core/useNavigator';
 import { makeStyles, useLayout } from '@/hooks/core/useTheme';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
 
 import { PillBar } from './PillBar';
 import { isWideScreen } from './screens';

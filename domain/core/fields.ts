@@ -6,7 +6,7 @@ import { parseWebLink } from './link';
 import { parsePhone } from './phone';
 import { isCountry, isTimeZone } from './places';
 import { Refusal } from './refusal';
-import { tidyLine } from './text';
+import { formatCount, tidyLine } from './text';
 
 /** What a schema needs to know about the business to read input as its people type it. */
 export interface FieldContext {
@@ -26,7 +26,7 @@ const toCapitals = whenText((typed) => typed.toUpperCase());
 function text(maxLength: number) {
   return string()
     .typeError('Enter text')
-    .max(maxLength, `Use at most ${maxLength.toLocaleString('en-US')} characters`);
+    .max(maxLength, `Use at most ${formatCount(maxLength)} characters`);
 }
 
 /** One line of text, tidied. Empty unless `.required(message)` is added. */

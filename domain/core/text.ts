@@ -43,6 +43,10 @@ export function truncate(text: string, maxLength: number): string {
   return `${start.trimEnd()}…`;
 }
 
+export function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 export function formatCount(count: number): string {
   return count.toLocaleString('en-US');
 }

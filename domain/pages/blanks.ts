@@ -1,3 +1,5 @@
+import { capitalize } from '@/domain/core/text';
+
 import type { PageContent } from './types';
 
 // [your town], but not the label of a [link](…). A page has no contact to fill {{name}} from.
@@ -37,5 +39,5 @@ export function fillBlanks(content: PageContent, answers: Record<string, string>
 /** "Your town" for "[your town]". */
 export function blankLabel(blank: string): string {
   const words = blank.replace(/[[\]{}]|\|.*/g, '').replaceAll('_', ' ');
-  return words.charAt(0).toUpperCase() + words.slice(1);
+  return capitalize(words);
 }

@@ -1,5 +1,6 @@
 import type { Contact } from '@/domain/contacts/types';
 import { formatPhone } from '@/domain/core/phone';
+import { capitalize } from '@/domain/core/text';
 import type { Workspace } from '@/domain/workspaces/types';
 
 /** Each field's name for people, and the fallback that it is inserted with. */
@@ -87,7 +88,7 @@ export function fillMergeFields(text: string, values: MergeValues): string {
 function firstNameOf(name: string): string {
   const givenFirst = name.replace(/^[^\s,]+,\s*(?=\S)/, '');
   const word = givenFirst.split(/[\s,]+/).find((each) => !TITLE.test(each)) ?? '';
-  return word === word.toLowerCase() ? word.charAt(0).toUpperCase() + word.slice(1) : word;
+  return word === word.toLowerCase() ? capitalize(word) : word;
 }
 
 /** The fields that need only the contact, the business and the name of the member who writes. */

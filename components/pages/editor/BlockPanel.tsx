@@ -4,9 +4,9 @@ import { Button, Card, Column, IconTile, Row, ScrollBody, Text } from '@/compone
 import { space } from '@/constants/theme';
 import { BLOCK_LABELS } from '@/domain/pages/blocks';
 import { problemsOfBlock } from '@/domain/pages/problems';
+import { useHardwareBack } from '@/hooks/core/useHardwareBack';
 import { useSession } from '@/hooks/core/useSession';
 import { makeStyles } from '@/hooks/core/useTheme';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
 
 import { ToolRow } from '../ToolRow';
 import { blockActions, type BlockPlace } from './blockActions';

@@ -21,6 +21,9 @@ export type Seen<Data extends DocumentData> = DocumentSnapshot<Data, Data>;
 /** A document that was read and exists. */
 export type Found<Data extends DocumentData> = QueryDocumentSnapshot<Data, Data>;
 
+/** The most values that Firestore takes in an `in` or `array-contains-any` filter. */
+export const MAX_FILTER_VALUES = 30;
+
 export function collectionAt<Data extends DocumentData>({ db }: Server, path: string) {
   return db.collection(path) as CollectionReference<Data, Data>;
 }

@@ -1,10 +1,7 @@
 import DataLoader from 'dataloader';
 import type { CollectionReference, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
-import type { Found } from './documents';
-
-/** The most values that Firestore takes in an `in` filter. */
-const MAX_IDS_PER_QUERY = 30;
+import { MAX_FILTER_VALUES, type Found } from './documents';
 
 const gathering = new Map<string, DataLoader<string, QueryDocumentSnapshot[]>>();
 
@@ -18,7 +15,7 @@ export function readAbout<Data extends { contactId: string }>(
     const { docs } = await records.where('contactId', 'in', [...new Set(contactIds)]).get();
     return contactIds.map((id) => docs.filter((found) => found.get('contactId') === id));
   }
-  const options = { cache: false, maxBatchSize: MAX_IDS_PER_QUERY, batchScheduleFn: setImmediate };
+  const options = { cache: false, maxBatchSize: MAX_FILTER_VALUES, batchScheduleFn: setImmediate };
   const reader = gathering.get(records.path) ?? new DataLoader(readForAll, options);
   gathering.set(records.path, reader);
   return reader.load(contactId) as Promise<Found<Data>[]>;

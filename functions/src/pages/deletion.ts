@@ -1,5 +1,6 @@
 import type { InputOf } from '@/domain/callables';
 
+import { deleteAll } from '../core/bulkWrites';
 import { atomically } from '../core/changes';
 import { collection, pagesOf } from '../core/documents';
 import type { Caller } from '../core/server';
@@ -21,7 +22,7 @@ export async function erasePage(caller: Caller, pageId: string) {
   });
   for (const name of HISTORY) {
     for await (const page of pagesOf(collection(caller, name).where('pageId', '==', pageId))) {
-      await atomically(caller, (changes) => page.forEach(({ ref }) => changes.delete(ref)));
+      await deleteAll(caller, page);
     }
   }
 }

@@ -2,7 +2,6 @@ import type { InputOf } from '@/domain/callables';
 import { searchKeysOf } from '@/domain/contacts/search';
 import { formatPhone } from '@/domain/core/phone';
 import { Refusal } from '@/domain/core/refusal';
-import { formatIn } from '@/domain/core/time';
 import { DIRECT_SOURCE, MAX_EXPORTED } from '@/domain/pages/results';
 import type { Submission } from '@/domain/pages/types';
 import type { Workspace } from '@/domain/workspaces/types';
@@ -10,7 +9,7 @@ import type { Workspace } from '@/domain/workspaces/types';
 import { logActivity } from '../contacts/activities';
 import { readContact } from '../contacts/records';
 import { atomically } from '../core/changes';
-import { toCsv } from '../core/csv';
+import { csvTime, toCsv } from '../core/csv';
 import { collection, doc, pagesOf, readExisting } from '../core/documents';
 import type { Caller } from '../core/server';
 import { claimAddresses, flagsOf, readAddresses } from '../intake/addresses';
@@ -33,7 +32,7 @@ function rowOf(submission: Submission, questions: string[], { timezone, country 
   const answersTo = (question: string) =>
     answers.flatMap((each) => (each.question === question ? each.answer : [])).join('\n');
   return [
-    formatIn(createdAt, timezone, 'yyyy-MM-dd HH:mm'),
+    csvTime(createdAt, timezone),
     name,
     email,
     phone && formatPhone(phone, country),

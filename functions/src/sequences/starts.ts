@@ -4,12 +4,10 @@ import { keyOf, type Entry } from '@/domain/sequences/enrollment';
 import { causeOf, isGoalOf, type GuestSignal, type Signal } from '@/domain/sequences/signals';
 import type { LiveSequence } from '@/domain/sequences/types';
 
-import { collection, doc, readData, readList } from '../core/documents';
+import { collection, doc, MAX_FILTER_VALUES, readData, readList } from '../core/documents';
 import type { Tenant } from '../core/server';
 import type { Start } from './enter';
 import { findSequence } from './records';
-
-const MAX_KEYS_IN_QUERY = 30;
 
 const gathering = new Map<string, DataLoader<string, LiveSequence[]>>();
 
@@ -22,7 +20,7 @@ async function findTriggered(tenant: Tenant, keys: string[]): Promise<LiveSequen
     const found = await readList(sequences.where('triggerKeys', 'array-contains-any', asked));
     return asked.map((key) => found.filter(({ triggerKeys }) => triggerKeys.includes(key)));
   }
-  const options = { maxBatchSize: MAX_KEYS_IN_QUERY, batchScheduleFn: setImmediate };
+  const options = { maxBatchSize: MAX_FILTER_VALUES, batchScheduleFn: setImmediate };
   const finder = gathering.get(sequences.path) ?? new DataLoader(findForAll, options);
   gathering.set(sequences.path, finder);
   return (await Promise.all(keys.map((key) => finder.load(key)))).flat();

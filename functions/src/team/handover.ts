@@ -2,6 +2,7 @@ import type { CollectionName } from '@/domain/collections';
 import { MINUTE, type Instant } from '@/domain/core/time';
 import { DRAFT_COLLECTIONS } from '@/domain/drafts/types';
 
+import { updateAll } from '../core/bulkWrites';
 import type { Changes } from '../core/changes';
 import { collectionAt, doc, privateCollection, readData } from '../core/documents';
 import { logFailure } from '../core/log';
@@ -9,7 +10,6 @@ import type { Server, Tenant } from '../core/server';
 import { findTenant } from '../core/tenants';
 import { newToken } from '../core/tokens';
 import { firstActiveOrOwner } from '../workspaces/members';
-import { updateAll } from '../workspaces/updateAll';
 
 /** Notes that someone has left, until all their work has passed to an owner. */
 export interface Handover {

@@ -1,7 +1,5 @@
-import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
-
 import { eraseRecordings } from '../calls/recordings';
-import { atomically } from '../core/changes';
+import { deleteAll, updateAll } from '../core/bulkWrites';
 import { collection, pagesOf } from '../core/documents';
 import { logFailure } from '../core/log';
 import type { Tenant } from '../core/server';
@@ -9,13 +7,8 @@ import { businessNumbers, workspaceDoc, workspaceSlugs } from '../core/tenants';
 import { idFrom } from '../core/tokens';
 import { releaseFacebookPage } from '../social/connections';
 import { accounts } from './members';
-import { updateAll } from './updateAll';
 
 // The steps of deleting a workspace. Each can be cut off at any point and run again.
-
-function deleteAll(tenant: Tenant, page: QueryDocumentSnapshot[]) {
-  return atomically(tenant, (changes) => page.forEach(({ ref }) => changes.delete(ref)));
-}
 
 /** Sends every member's app back to Create workspace, and ends their access. */
 export async function freeMembers(tenant: Tenant) {

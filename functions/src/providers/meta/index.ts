@@ -7,7 +7,7 @@ import { createWebhook } from './webhook';
 
 export { metaConfigSchema } from './graph';
 
-/** Messenger, Facebook and Instagram, through one Meta app. docs/social.md lists the calls. */
+/** Messenger, Facebook and Instagram, through one Meta app. docs/social.md has its set-up. */
 export function createMeta(config: MetaConfig) {
   return {
     login: createLogin(config),

@@ -1,5 +1,5 @@
-import { useAction, type Action } from './core/useAction';
-import { useConfirm, type Question } from './core/useConfirm';
+import { useAction, type Action } from './useAction';
+import { useConfirm, type Question } from './useConfirm';
 
 /** An action that asks first, and runs only once the person has agreed. */
 export function useConfirmedAction(question: Question, work: () => Promise<unknown>): Action {

@@ -1,7 +1,12 @@
-import type { DocumentData, Query, UpdateData } from 'firebase-admin/firestore';
+import type {
+  DocumentData,
+  Query,
+  QueryDocumentSnapshot,
+  UpdateData,
+} from 'firebase-admin/firestore';
 
-import { atomically } from '../core/changes';
-import type { Server } from '../core/server';
+import { atomically } from './changes';
+import type { Server } from './server';
 
 const BATCH_SIZE = 250;
 
@@ -19,4 +24,9 @@ export async function updateAll<Data extends DocumentData>(
       return docs.length;
     });
   } while (updated === BATCH_SIZE);
+}
+
+/** Deletes one page of a query's matches in one commit. */
+export function deleteAll(server: Server, page: QueryDocumentSnapshot[]) {
+  return atomically(server, (changes) => page.forEach(({ ref }) => changes.delete(ref)));
 }
