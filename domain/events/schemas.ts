@@ -19,7 +19,7 @@ import { fieldsIn, mergeTag, unknownFieldsIn } from '@/domain/sequences/mergeFie
 import { GUEST_MERGE_FIELDS } from './notices';
 import { EVENT_FORMATS, GUEST_CHANNELS, GUEST_STATUSES } from './types';
 
-const MAX_CAPACITY = 20_000;
+export const MAX_CAPACITY = 20_000;
 const MAX_DESCRIPTION_LENGTH = 4000;
 const MAX_VENUE_LENGTH = 200;
 const MAX_REMINDER_LENGTH = 600;

@@ -2,10 +2,10 @@ import type { InputOf } from '@/domain/callables';
 import { formatPhone } from '@/domain/core/phone';
 import { Refusal } from '@/domain/core/refusal';
 import { formatCount } from '@/domain/core/text';
-import { formatIn, type Instant } from '@/domain/core/time';
+import type { Instant } from '@/domain/core/time';
 import { GUEST_STATUS_LABELS, type Registration } from '@/domain/events/types';
 
-import { toCsv } from '../core/csv';
+import { csvTime, toCsv } from '../core/csv';
 import { pagesOf } from '../core/documents';
 import type { Caller } from '../core/server';
 import { readLiveEvent, registrationsOf } from './records';
@@ -18,7 +18,7 @@ export async function exportGuests(caller: Caller, { eventId }: InputOf<'exportG
   if (Object.values(counts).reduce((sum, count) => sum + count) > MAX_ROWS) {
     throw new Refusal('out-of-range', `An export holds at most ${formatCount(MAX_ROWS)} guests`);
   }
-  const timeCell = (time: Instant | null) => time && formatIn(time, timezone, 'yyyy-MM-dd HH:mm');
+  const timeCell = (time: Instant | null) => time && csvTime(time, timezone);
   const rowOf = (guest: Registration) => ({
     cells: [
       guest.contactName,
