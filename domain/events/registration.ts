@@ -1,7 +1,7 @@
 import { searchKeysOf } from '@/domain/contacts/search';
 import type { Contact } from '@/domain/contacts/types';
 import { fold } from '@/domain/core/text';
-import { DAY, type Instant } from '@/domain/core/time';
+import { DAY, MINUTE, type Instant } from '@/domain/core/time';
 
 import { holdsSeat, isOn } from './seats';
 import type { LiveEvent, Registration } from './types';
@@ -47,8 +47,15 @@ export interface Standing {
   now: Instant;
 }
 
+// A webinar can run over, and a guest whose connection drops must be able to get back in.
+const ONLINE_OVERRUN = 30 * MINUTE;
+
+export function ticketEndsAt({ format, endAt }: LiveEvent): Instant {
+  return format === 'online' ? endAt + ONLINE_OVERRUN : endAt;
+}
+
 export function hasValidTicket({ event, registration, now }: Standing): boolean {
-  return holdsSeat(registration.status) && event.cancelledAt === null && now < event.endAt;
+  return holdsSeat(registration.status) && event.cancelledAt === null && now < ticketEndsAt(event);
 }
 
 export function mayJoin(standing: Standing): boolean {

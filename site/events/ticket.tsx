@@ -2,7 +2,13 @@
 import { countOf } from '@/domain/core/text';
 import { formatIn } from '@/domain/core/time';
 import { ticketCodeOf } from '@/domain/events/attendance';
-import { hasValidTicket, mayCancel, mayJoin, type Standing } from '@/domain/events/registration';
+import {
+  hasValidTicket,
+  mayCancel,
+  mayJoin,
+  ticketEndsAt,
+  type Standing,
+} from '@/domain/events/registration';
 import type { LiveEvent } from '@/domain/events/types';
 import { eventDate, eventHours, eventPlace } from '@/domain/events/wording';
 
@@ -39,7 +45,7 @@ function stateOf({ event, registration, now }: Ticket, aheadInLine: number) {
   const { status } = registration;
   if (event.cancelledAt !== null) return { tone: 'off', title: 'This event was cancelled' };
   if (status === 'cancelled') return { tone: 'off', title: 'Your registration is cancelled' };
-  if (now >= event.endAt) {
+  if (now >= ticketEndsAt(event)) {
     const text = status === 'attended' ? 'Thank you for coming.' : undefined;
     return { tone: '', title: 'This event has ended', text };
   }

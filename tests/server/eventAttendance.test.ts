@@ -133,6 +133,17 @@ describe.concurrent('joining online', () => {
     expect(await event.statusOf('Ann')).toBe('going');
   });
 
+  test('Join works for half an hour past the end, in case the webinar runs over', async () => {
+    const event = await startAtTheDoor();
+    const destinationAt = async (time: number) => {
+      event.world.clock.set(time);
+      return (await join(event, 'Ann')).headers.get('location');
+    };
+
+    expect(await destinationAt(event.endAt + 29 * MINUTE)).toBe(JOIN_URL);
+    expect(await destinationAt(event.endAt + 30 * MINUTE)).toBe(await event.ticketOf('Ann'));
+  });
+
   test('someone on the waitlist does not get the link', async () => {
     const event = await startAtTheDoor(['Ann', 'Ben'], { capacity: 1, hasWaitlist: true });
 
