@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
@@ -22,14 +21,12 @@ export function createApp(environment: Environment) {
         <EnvironmentContext value={environment}>
           <StoreProvider store={store}>
             <SafeAreaProvider>
-              <KeyboardProvider>
-                <ThemeProvider>
-                  <ConfirmHost>
-                    <Root />
-                  </ConfirmHost>
-                  <ToastHost />
-                </ThemeProvider>
-              </KeyboardProvider>
+              <ThemeProvider>
+                <ConfirmHost>
+                  <Root />
+                </ConfirmHost>
+                <ToastHost />
+              </ThemeProvider>
             </SafeAreaProvider>
           </StoreProvider>
         </EnvironmentContext>

@@ -31,7 +31,6 @@ module.exports = {
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `/node_modules/(?!(${PACKAGES_TO_COMPILE.join('|')}))`,
-    '/node_modules/react-native-(reanimated|worklets)/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
   moduleNameMapper: {

@@ -1,7 +1,7 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Column, Icon, Row, ScreenTop, Text } from '@/components/ui';
+import { Column, Icon, Row, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/core/useStore';
 import { makeStyles } from '@/hooks/core/useTheme';
@@ -14,7 +14,6 @@ export function OfflineFrame({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const isOnline = useIsOnline();
   const insets = useSafeAreaInsets();
-  const [bannerHeight, setBannerHeight] = useState(0);
   const insetsBelow = useMemo(
     () => (isOnline ? insets : { ...insets, top: 0 }),
     [isOnline, insets],
@@ -26,20 +25,14 @@ export function OfflineFrame({ children }: { children: ReactNode }) {
   return (
     <Column gap="none" fill>
       {!isOnline && (
-        <Row
-          role="alert"
-          onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}
-          style={[styles.banner, padding]}
-        >
+        <Row role="alert" style={[styles.banner, padding]}>
           <Icon name="cloud-offline-outline" size={18} color="amber" />
           <Text variant="small" color="amber">
             {NOTICE}
           </Text>
         </Row>
       )}
-      <SafeAreaInsetsContext value={insetsBelow}>
-        <ScreenTop value={isOnline ? 0 : bannerHeight}>{children}</ScreenTop>
-      </SafeAreaInsetsContext>
+      <SafeAreaInsetsContext value={insetsBelow}>{children}</SafeAreaInsetsContext>
     </Column>
   );
 }

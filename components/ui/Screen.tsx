@@ -1,6 +1,5 @@
 import { createContext, useContext, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { IconName } from '@/constants/icons';
@@ -8,6 +7,7 @@ import { radius, size, space } from '@/constants/theme';
 import { FieldScrollingContext, useFieldScrolling } from '@/hooks/core/useFieldScrolling';
 import type { Loadable } from '@/hooks/core/useLive';
 import { PaneContext } from '@/hooks/core/useNavigator';
+import { useKeyboardHeight } from '@/hooks/core/useKeyboardHeight';
 import { makeStyles, useLayout } from '@/hooks/core/useTheme';
 
 import { Header, type HeaderProps } from './Header';
@@ -18,12 +18,6 @@ import { Touchable } from './Touchable';
 
 /** How much room scrolling content leaves at its end for whatever floats over it. */
 export const BottomClearance = createContext<number>(space.lg);
-
-/**
- * How far below the top of the window the screens begin. The keyboard library can measure this,
- * but it does so at layout, when a screen that is sliding in may not be in the window yet.
- */
-export const ScreenTop = createContext(0);
 
 interface ScreenProps extends HeaderProps {
   /** Stays under the header: a search field, chips or segments. */
@@ -40,15 +34,15 @@ export function Screen({ toolbar, footer, create, children, ...header }: ScreenP
   const styles = useStyles();
   const { isTablet } = useLayout();
   const insets = useSafeAreaInsets();
-  const top = useContext(ScreenTop);
-  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
+  const keyboardHeight = useKeyboardHeight();
+  const isTyping = keyboardHeight > 0;
   const hasPillBar = useContext(PaneContext).place === 'list' && !isTablet && !isTyping;
   const homeBar = isTyping ? 0 : insets.bottom;
   const floor =
     (footer ? 0 : homeBar) + (hasPillBar ? size.pillBar + size.pillBarInset : 0) + space.lg;
 
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.screen}>
+    <View style={[styles.screen, { paddingBottom: keyboardHeight }]}>
       <Header {...header} />
       {toolbar && (
         <Column gap="xs" style={[styles.column, styles.toolbar]}>
@@ -77,20 +71,19 @@ export function Screen({ toolbar, footer, create, children, ...header }: ScreenP
           </Column>
         </View>
       )}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
 /** A scrolling column of cards or fields, which keeps the focused field clear of the keyboard. */
 export function ScrollBody(props: { submitCount?: number; children: ReactNode }) {
-  const { scrollRef, onScroll, scrolling } = useFieldScrolling(props.submitCount ?? 0);
+  const { scrollRef, scrollProps, scrolling } = useFieldScrolling(props.submitCount ?? 0);
   const styles = useStyles();
   const paddingBottom = useContext(BottomClearance);
   return (
     <ScrollView
       ref={scrollRef}
-      onScroll={onScroll}
-      scrollEventThrottle={32}
+      {...scrollProps}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.column, styles.scrollContent, { paddingBottom }]}
     >

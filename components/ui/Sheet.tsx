@@ -1,10 +1,10 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, ScrollView, useWindowDimensions } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, size, space } from '@/constants/theme';
+import { useKeyboardHeight } from '@/hooks/core/useKeyboardHeight';
 import { makeStyles, useLayout } from '@/hooks/core/useTheme';
 
 import { IconButton } from './Button';
@@ -32,7 +32,7 @@ export function Sheet({ title, onClose, scroll = true, tall, footer, children }:
   const { isTablet } = useLayout();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const [translateY] = useState(() => new Animated.Value(RISE.from));
 
   useEffect(() => {

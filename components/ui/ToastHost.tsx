@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
 import { radius, size, space } from '@/constants/theme';
+import { useKeyboardHeight } from '@/hooks/core/useKeyboardHeight';
 import { makeStyles } from '@/hooks/core/useTheme';
 import type { ToastAction } from '@/services/toast';
 
@@ -51,7 +51,7 @@ export function ToastHost() {
   const bottomOffset = useSafeAreaInsets().bottom + size.pillBar + 2 * size.pillBarInset;
   const styles = useStyles();
   // The library avoids the keyboard only on iOS, and an Android window no longer shrinks for it.
-  const bottom = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const bottom = useKeyboardHeight();
   return (
     <View style={[StyleSheet.absoluteFill, styles.host, { bottom }]}>
       <Toast config={config} position="bottom" bottomOffset={bottomOffset} avoidKeyboard={false} />

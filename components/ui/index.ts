@@ -18,7 +18,7 @@ export { PagedList } from './PagedList';
 export { PhoneField } from './PhoneField';
 export { PickerSheet } from './PickerSheet';
 export { Dot, Pill, type PillProps } from './Pill';
-export { BottomClearance, LoadedScreen, Screen, ScreenTop, ScrollBody } from './Screen';
+export { BottomClearance, LoadedScreen, Screen, ScrollBody } from './Screen';
 export { SearchField } from './SearchField';
 export { SectionHeading } from './SectionHeading';
 export { Segments } from './Segments';

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column, Text, Wordmark } from '@/components/ui';
 import { space } from '@/constants/theme';
+import { useFieldScrolling } from '@/hooks/core/useFieldScrolling';
+import { useKeyboardHeight } from '@/hooks/core/useKeyboardHeight';
 import { makeStyles } from '@/hooks/core/useTheme';
 
 interface Props {
@@ -16,11 +18,14 @@ interface Props {
 export function WelcomeFrame({ title, text, children }: Props) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  const { scrollRef, scrollProps } = useFieldScrolling(0);
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={space.xxl}
+    <ScrollView
+      ref={scrollRef}
+      {...scrollProps}
       keyboardShouldPersistTaps="handled"
-      style={styles.screen}
+      style={[styles.screen, { marginBottom: keyboardHeight }]}
       contentContainerStyle={[
         styles.content,
         { paddingTop: top + space.xl, paddingBottom: bottom + space.xl },
@@ -36,7 +41,7 @@ export function WelcomeFrame({ title, text, children }: Props) {
         </Column>
         {children}
       </Column>
-    </KeyboardAwareScrollView>
+    </ScrollView>
   );
 }
 

@@ -8,13 +8,13 @@ import {
   useRef,
 } from 'react';
 import {
+  Keyboard,
   TextInput,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
   type ScrollView,
   type View,
 } from 'react-native';
-import { KeyboardEvents } from 'react-native-keyboard-controller';
 
 import { space } from '@/constants/theme';
 
@@ -49,12 +49,14 @@ export function useFieldScrolling(submitCount: number) {
     });
   }, []);
 
-  useEffect(() => {
-    const subscription = KeyboardEvents.addListener('keyboardDidShow', () =>
-      reveal(TextInput.State.currentlyFocusedInput()),
-    );
-    return () => subscription.remove();
+  // The view shrinks before the keyboard is up on iOS, and after it on Android.
+  const revealFocused = useCallback(() => {
+    if (Keyboard.isVisible()) reveal(TextInput.State.currentlyFocusedInput());
   }, [reveal]);
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', revealFocused);
+    return () => subscription.remove();
+  }, [revealFocused]);
 
   const scrolling = useMemo<FieldScrolling>(
     () => ({
@@ -72,7 +74,8 @@ export function useFieldScrolling(submitCount: number) {
     offset.current = nativeEvent.contentOffset.y;
   }
 
-  return { scrollRef, onScroll, scrolling };
+  const scrollProps = { onScroll, onLayout: revealFocused, scrollEventThrottle: 32 };
+  return { scrollRef, scrollProps, scrolling };
 }
 
 /** The ref for a field's frame. */

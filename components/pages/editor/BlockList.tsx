@@ -1,7 +1,6 @@
 import { memo, useContext, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
+import { StyleSheet, View } from 'react-native';
+import DragList from 'react-native-draglist';
 
 import { BottomClearance, Button, EmptyState } from '@/components/ui';
 import { space } from '@/constants/theme';
@@ -21,7 +20,6 @@ interface Props {
 }
 
 function List({ blocks, tools, isForEvent, isCovered }: Props) {
-  const scroller = useAnimatedRef<Animated.ScrollView>();
   const paddingBottom = useContext(BottomClearance);
   const [addAt, setAddAt] = useState<number | null>(null);
   const count = blocks.length;
@@ -34,34 +32,39 @@ function List({ blocks, tools, isForEvent, isCovered }: Props) {
   };
 
   return (
-    <Animated.ScrollView
-      ref={scroller}
-      aria-hidden={isCovered}
-      contentContainerStyle={[styles.list, { paddingBottom }]}
-    >
-      {count === 0 ? (
-        <EmptyState
-          icon="layers-outline"
-          title="This page is empty"
-          text="Most pages start with a hero and end with a form."
-          action={add}
-        />
-      ) : (
-        <>
-          <Sortable.Grid
-            data={blocks}
-            renderItem={({ item, index }) => <BlockRow {...shared} block={item} index={index} />}
-            onDragEnd={({ key, toIndex }) => tools.move(key, toIndex)}
-            scrollableRef={scroller}
-            rowGap={space.sm}
-            activeItemScale={1.02}
-            dragActivationDelay={0}
-            overDrag="vertical"
-            customHandle
+    <View aria-hidden={isCovered} style={styles.fill}>
+      <DragList
+        data={blocks}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index, isActive, onDragStart, onDragEnd }) => (
+          <BlockRow
+            {...shared}
+            block={item}
+            index={index}
+            isDragged={isActive}
+            onGrab={onDragStart}
+            onRelease={onDragEnd}
           />
-          <Button {...add} kind="secondary" icon="add" disabled={isFull} />
-        </>
-      )}
+        )}
+        onReordered={(from, to) => {
+          const moved = blocks[from];
+          if (moved) tools.move(moved.id, to);
+        }}
+        ListEmptyComponent={
+          <EmptyState
+            icon="layers-outline"
+            title="This page is empty"
+            text="Most pages start with a hero and end with a form."
+            action={add}
+          />
+        }
+        ListFooterComponent={
+          count > 0 ? <Button {...add} kind="secondary" icon="add" disabled={isFull} /> : null
+        }
+        initialNumToRender={MAX_BLOCKS}
+        containerStyle={styles.fill}
+        contentContainerStyle={[styles.list, { paddingBottom }]}
+      />
       {addAt !== null && (
         <AddBlockSheet
           hasForm={hasForm}
@@ -69,7 +72,7 @@ function List({ blocks, tools, isForEvent, isCovered }: Props) {
           onClose={() => setAddAt(null)}
         />
       )}
-    </Animated.ScrollView>
+    </View>
   );
 }
 
@@ -77,5 +80,6 @@ function List({ blocks, tools, isForEvent, isCovered }: Props) {
 export const BlockList = memo(List, (before, after) => before.isCovered && after.isCovered);
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1, gap: space.md, padding: space.lg, paddingTop: space.xs },
+  fill: { flex: 1 },
+  list: { flexGrow: 1, padding: space.lg, paddingTop: space.xs },
 });

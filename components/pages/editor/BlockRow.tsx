@@ -1,6 +1,5 @@
-import { memo, useMemo } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Sortable from 'react-native-sortables';
 
 import { Card, Column, Icon, IconTile, MenuButton, Text, Touchable } from '@/components/ui';
 import { size, space } from '@/constants/theme';
@@ -13,10 +12,13 @@ import { BLOCK_ICONS } from './blockKinds';
 
 interface Props extends BlockPlace {
   hasForm: boolean;
+  isDragged: boolean;
+  onGrab: () => void;
+  onRelease: () => void;
   onAddAt: (index: number) => void;
 }
 
-export const BlockRow = memo(function BlockRow({ hasForm, onAddAt, ...place }: Props) {
+export function BlockRow({ hasForm, isDragged, onGrab, onRelease, onAddAt, ...place }: Props) {
   const { block, index, count, tools } = place;
   const { country } = useSession().workspace;
   const [problem] = useMemo(
@@ -27,12 +29,16 @@ export const BlockRow = memo(function BlockRow({ hasForm, onAddAt, ...place }: P
   const adding = { icon: 'add', disabled: count >= MAX_BLOCKS } as const;
 
   return (
-    <Card style={styles.row}>
-      <Sortable.Handle>
-        <View style={styles.handle}>
-          <Icon name="reorder-two-outline" size={22} color="muted" />
-        </View>
-      </Sortable.Handle>
+    <Card selected={isDragged} style={styles.row}>
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={onGrab}
+        onResponderRelease={onRelease}
+        onTouchCancel={onRelease}
+        style={styles.handle}
+      >
+        <Icon name="reorder-two-outline" size={22} color="muted" />
+      </View>
       <Touchable onPress={() => tools.open(block.id)} style={styles.summary}>
         <IconTile name={BLOCK_ICONS[block.type]} tone={problem ? 'amber' : 'brand'} />
         <Column gap="none" fill>
@@ -52,11 +58,12 @@ export const BlockRow = memo(function BlockRow({ hasForm, onAddAt, ...place }: P
       />
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0, marginBottom: space.sm },
   handle: {
+    userSelect: 'none',
     width: size.touch,
     height: size.touch + space.lg,
     alignItems: 'center',
