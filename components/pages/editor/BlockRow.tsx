@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Column, Icon, IconTile, MenuButton, Text, Touchable } from '@/components/ui';
@@ -21,10 +20,7 @@ interface Props extends BlockPlace {
 export function BlockRow({ hasForm, isDragged, onGrab, onRelease, onAddAt, ...place }: Props) {
   const { block, index, count, tools } = place;
   const { country } = useSession().workspace;
-  const [problem] = useMemo(
-    () => problemsOfBlock(block, { country, hasForm }),
-    [block, country, hasForm],
-  );
+  const [problem] = problemsOfBlock(block, { country, hasForm });
   const label = BLOCK_LABELS[block.type];
   const adding = { icon: 'add', disabled: count >= MAX_BLOCKS } as const;
 
