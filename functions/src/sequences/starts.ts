@@ -1,29 +1,21 @@
-import DataLoader from 'dataloader';
-
 import { keyOf, type Entry } from '@/domain/sequences/enrollment';
 import { causeOf, isGoalOf, type GuestSignal, type Signal } from '@/domain/sequences/signals';
 import type { LiveSequence } from '@/domain/sequences/types';
 
-import { collection, doc, MAX_FILTER_VALUES, readData, readList } from '../core/documents';
+import { collection, doc, readData, readList } from '../core/documents';
 import type { Tenant } from '../core/server';
+import { shareQuery } from '../core/sharedQuery';
 import type { Start } from './enter';
 import { findSequence } from './records';
 
-const gathering = new Map<string, DataLoader<string, LiveSequence[]>>();
-
-/** Triggers that are met at one moment, as by a crowd signing up, share a query. */
 async function findTriggered(tenant: Tenant, keys: string[]): Promise<LiveSequence[]> {
-  if (keys.length === 0) return [];
   const sequences = collection(tenant, 'liveSequences');
   async function findForAll(asked: readonly string[]) {
-    gathering.delete(sequences.path);
     const found = await readList(sequences.where('triggerKeys', 'array-contains-any', asked));
     return asked.map((key) => found.filter(({ triggerKeys }) => triggerKeys.includes(key)));
   }
-  const options = { maxBatchSize: MAX_FILTER_VALUES, batchScheduleFn: setImmediate };
-  const finder = gathering.get(sequences.path) ?? new DataLoader(findForAll, options);
-  gathering.set(sequences.path, finder);
-  return (await Promise.all(keys.map((key) => finder.load(key)))).flat();
+  const queryName = `${sequences.path} by trigger`;
+  return (await Promise.all(keys.map((key) => shareQuery(queryName, key, findForAll)))).flat();
 }
 
 async function findLinked(tenant: Tenant, pageId: string): Promise<LiveSequence[]> {
